@@ -1,0 +1,12 @@
+import journal from './meta/_journal.json';
+import m0000 from './0000_create_tables.sql';
+import m0001 from './0001_protect_audit_events.sql';
+
+  export default {
+    journal,
+    migrations: {
+      m0000,
+m0001
+    }
+  }
+  // eefb1a9071973e5f3ef24b45e5590b41
