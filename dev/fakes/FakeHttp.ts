@@ -1,0 +1,33 @@
+import type { Http } from '@/src/services/platform/http';
+import type { Network } from '@/src/services/platform/network';
+
+type RequestHandler = (request: Request) => Promise<Response>;
+
+async function refuseConnection(request: Request): Promise<Response> {
+  throw new Error(`No server is set up for ${request.method} ${request.url}`);
+}
+
+/** Fails while the network is off, and otherwise passes each request to `handleRequest`. */
+export class FakeHttp implements Http {
+  baseUrl = 'https://coldtrail.invalid';
+  handleRequest: RequestHandler = refuseConnection;
+
+  constructor(private readonly network: Network) {}
+
+  /** Sends all further requests to the real server at `baseUrl`. */
+  connectToServer(baseUrl: string): void {
+    this.baseUrl = baseUrl;
+    this.handleRequest = (request) => fetch(request);
+  }
+
+  async fetch(request: Request): Promise<Response> {
+    if (!(await this.network.isConnected())) {
+      throw new Error(`The network is off: ${request.method} ${request.url}`);
+    }
+    return this.handleRequest(request);
+  }
+
+  createWebSocket(url: string): WebSocket {
+    return new WebSocket(url);
+  }
+}

@@ -1,0 +1,57 @@
+import type { ErrorCode } from './errors';
+import type { Limits } from './limits';
+
+export const AUDIT_EVENT_TYPES = [
+  'register',
+  'reset',
+  'receive',
+  'extract',
+  'export',
+  'upload',
+  'remove',
+  'settings',
+  'signIn',
+  'signOut',
+] as const;
+export type AuditEventType = (typeof AUDIT_EVENT_TYPES)[number];
+
+export type AuditOutcome = 'started' | 'success' | 'failure' | 'cancelled';
+
+export interface Actor {
+  id: string;
+  email: string;
+}
+
+export interface SettingChange {
+  key: string;
+  oldValue: string | number | null;
+  newValue: string | number | null;
+}
+
+interface RawLabels {
+  rawShipmentLabel: string;
+  rawMacLabel: string;
+}
+
+interface AuditDetailByType {
+  register: RawLabels & { intervalSec: number; limits: Limits; completedSteps?: string[] };
+  reset: { command: 'factoryReset' | 'erase'; unsavedRecordCount?: number };
+  receive: RawLabels & { limits: Limits; isRegistrationKnown: boolean };
+  extract: { isResume?: boolean; expectedCount?: number; receivedCount?: number };
+  export: {
+    action: 'save' | 'rebuild' | 'copy' | 'auditLog';
+    kind: 'CSV' | 'PDF';
+    fileName?: string;
+    sha256?: string;
+  };
+  upload: { action: 'upload' | 'retry'; kind: 'CSV' | 'PDF'; attempts: number };
+  remove: { reason: 'manual' | 'replaced'; wasExtracted: boolean };
+  settings: { changes: SettingChange[] };
+  signIn: { method: 'online' | 'offline' };
+  signOut: { unsentFileCount?: number };
+}
+
+/** The content of an event's `detail` field, which is stored as JSON text. */
+export type AuditDetail<Type extends AuditEventType> = AuditDetailByType[Type] & {
+  errorCode?: ErrorCode;
+};

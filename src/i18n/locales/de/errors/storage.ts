@@ -1,0 +1,3 @@
+import type { storageErrors as english } from '../../en/errors/storage';
+
+export const storageErrors: typeof english = {};

@@ -1,0 +1,3 @@
+import type { extraction as english } from '../en/extraction';
+
+export const extraction: typeof english = {};

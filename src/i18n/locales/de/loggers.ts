@@ -1,0 +1,3 @@
+import type { loggers as english } from '../en/loggers';
+
+export const loggers: typeof english = {};

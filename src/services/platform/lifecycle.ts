@@ -1,0 +1,5 @@
+export interface Lifecycle {
+  isInForeground(): boolean;
+  /** Returns a function that unsubscribes. */
+  subscribe(listener: (isInForeground: boolean) => void): () => void;
+}
