@@ -1,4 +1,4 @@
-import type { ErrorCode } from './errors';
+import type { ErrorCode, ErrorParameters } from './errors';
 import type { Limits } from './limits';
 
 export const AUDIT_EVENT_TYPES = [
@@ -20,6 +20,14 @@ export type AuditOutcome = 'started' | 'success' | 'failure' | 'cancelled';
 export interface Actor {
   id: string;
   email: string;
+}
+
+/** What an event is about. */
+export interface AuditSubject {
+  loggerId?: string | null;
+  sessionId?: string | null;
+  shipmentId?: string | null;
+  mac?: string | null;
 }
 
 export interface SettingChange {
@@ -54,4 +62,5 @@ interface AuditDetailByType {
 /** The content of an event's `detail` field, which is stored as JSON text. */
 export type AuditDetail<Type extends AuditEventType> = AuditDetailByType[Type] & {
   errorCode?: ErrorCode;
+  errorParameters?: ErrorParameters;
 };

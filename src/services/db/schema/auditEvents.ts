@@ -29,6 +29,8 @@ export const auditEvents = sqliteTable(
     uniqueIndex('audit_events_sequence').on(table.installationId, table.sequence),
     index('audit_events_logger_id').on(table.loggerId),
     index('audit_events_session_id').on(table.sessionId),
+    index('audit_events_type').on(table.type),
+    index('audit_events_user_email').on(table.userEmail),
   ],
 );
 
