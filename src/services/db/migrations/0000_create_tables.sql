@@ -22,6 +22,8 @@ CREATE UNIQUE INDEX `audit_events_id_unique` ON `audit_events` (`id`);--> statem
 CREATE UNIQUE INDEX `audit_events_sequence` ON `audit_events` (`installation_id`,`sequence`);--> statement-breakpoint
 CREATE INDEX `audit_events_logger_id` ON `audit_events` (`logger_id`);--> statement-breakpoint
 CREATE INDEX `audit_events_session_id` ON `audit_events` (`session_id`);--> statement-breakpoint
+CREATE INDEX `audit_events_type` ON `audit_events` (`type`);--> statement-breakpoint
+CREATE INDEX `audit_events_user_email` ON `audit_events` (`user_email`);--> statement-breakpoint
 CREATE TABLE `export_files` (
 	`id` text PRIMARY KEY NOT NULL,
 	`session_id` text NOT NULL,
@@ -46,6 +48,16 @@ CREATE TABLE `export_files` (
 CREATE UNIQUE INDEX `export_files_session_kind` ON `export_files` (`session_id`,`kind`);--> statement-breakpoint
 CREATE INDEX `export_files_upload_state` ON `export_files` (`upload_state`,`created_at`);--> statement-breakpoint
 CREATE INDEX `export_files_copied_at` ON `export_files` (`copied_at`);--> statement-breakpoint
+CREATE TABLE `installations` (
+	`position` integer PRIMARY KEY NOT NULL,
+	`id` text NOT NULL,
+	`key` text NOT NULL,
+	`last_sequence` integer DEFAULT 0 NOT NULL,
+	`last_hash` text NOT NULL,
+	`synced_sequence` integer DEFAULT 0 NOT NULL
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `installations_id_unique` ON `installations` (`id`);--> statement-breakpoint
 CREATE TABLE `loggers` (
 	`id` text PRIMARY KEY NOT NULL,
 	`mac` text NOT NULL,
@@ -137,4 +149,17 @@ CREATE INDEX `sessions_started_at` ON `sessions` (`started_at`);--> statement-br
 CREATE INDEX `sessions_logger_id` ON `sessions` (`logger_id`,`started_at`);--> statement-breakpoint
 CREATE INDEX `sessions_mac` ON `sessions` (`mac`);--> statement-breakpoint
 CREATE INDEX `sessions_state` ON `sessions` (`state`);--> statement-breakpoint
-CREATE INDEX `sessions_unsynced` ON `sessions` (`started_at`) WHERE synced_revision < revision;
+CREATE INDEX `sessions_unsynced` ON `sessions` (`started_at`) WHERE synced_revision < revision;--> statement-breakpoint
+CREATE TABLE `users` (
+	`id` text PRIMARY KEY NOT NULL,
+	`email` text NOT NULL,
+	`role` text NOT NULL,
+	`team` text NOT NULL,
+	`is_signed_in` integer NOT NULL,
+	`online_sign_in_at` text NOT NULL,
+	`token_issued_at` text,
+	`expires_at` text
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `users_email_unique` ON `users` (`email`);--> statement-breakpoint
+CREATE UNIQUE INDEX `users_signed_in` ON `users` (`is_signed_in`) WHERE is_signed_in = 1;

@@ -9,4 +9,4 @@ import m0001 from './0001_protect_audit_events.sql';
 m0001
     }
   }
-  // eefb1a9071973e5f3ef24b45e5590b41
+  // 83ff9fa60fd6229dcd5d26012ce3b6b4
