@@ -1,0 +1,3 @@
+const { createAppConfig } = require('../app.config');
+
+module.exports = { ...createAppConfig('..'), platforms: ['ios', 'android', 'web'] };

@@ -1,0 +1,14 @@
+const path = require('node:path');
+
+const { getDefaultConfig } = require('expo/metro-config');
+
+const rootConfig = require('../metro.config');
+
+const config = getDefaultConfig(__dirname);
+
+config.watchFolders = [path.dirname(__dirname)];
+config.resolver.blockList = rootConfig.resolver.blockList;
+// The browser preview loads SQLite as WebAssembly.
+config.resolver.assetExts.push('wasm');
+
+module.exports = config;
