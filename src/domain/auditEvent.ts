@@ -55,7 +55,7 @@ interface AuditDetailByType {
   upload: { action: 'upload' | 'retry'; kind: 'CSV' | 'PDF'; attempts: number };
   remove: { reason: 'manual' | 'replaced'; wasExtracted: boolean };
   settings: { changes: SettingChange[] };
-  signIn: { method: 'online' | 'offline' };
+  signIn: { method?: 'online' | 'offline' };
   signOut: { unsentFileCount?: number };
 }
 
