@@ -1,0 +1,1 @@
+"""The HTTP and WebSocket interface. Routes own transactions and hold no queries."""

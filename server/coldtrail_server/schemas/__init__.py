@@ -1,0 +1,1 @@
+"""Request and response models. JSON field names are camelCase."""

@@ -1,0 +1,1 @@
+"""Business rules as plain functions. They take a database session and never commit."""
