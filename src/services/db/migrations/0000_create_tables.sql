@@ -79,6 +79,7 @@ CREATE TABLE `loggers` (
 );
 --> statement-breakpoint
 CREATE UNIQUE INDEX `loggers_active_mac` ON `loggers` (`mac`) WHERE status <> 'Removed';--> statement-breakpoint
+CREATE INDEX `loggers_mac` ON `loggers` (`mac`);--> statement-breakpoint
 CREATE INDEX `loggers_active_registered_at` ON `loggers` (`registered_at`) WHERE status <> 'Removed';--> statement-breakpoint
 CREATE INDEX `loggers_unsynced` ON `loggers` (`registered_at`) WHERE synced_revision < revision;--> statement-breakpoint
 CREATE TABLE `remote_loggers` (

@@ -9,4 +9,4 @@ import m0001 from './0001_protect_audit_events.sql';
 m0001
     }
   }
-  // 83ff9fa60fd6229dcd5d26012ce3b6b4
+  // ed444c201d95e67164d1e2dc5382d2b6
