@@ -31,6 +31,7 @@ export const loggers = sqliteTable(
     uniqueIndex('loggers_active_mac')
       .on(table.mac)
       .where(sql`status <> 'Removed'`),
+    index('loggers_mac').on(table.mac),
     index('loggers_active_registered_at')
       .on(table.registeredAt)
       .where(sql`status <> 'Removed'`),
