@@ -141,6 +141,7 @@ CREATE TABLE `sessions` (
 	`warnings` text DEFAULT '[]' NOT NULL,
 	`excursion_totals` text,
 	`longest_excursions` text DEFAULT '[]' NOT NULL,
+	`unfinished_pdf_build_count` integer DEFAULT 0 NOT NULL,
 	`revision` integer DEFAULT 1 NOT NULL,
 	`synced_revision` integer DEFAULT 0 NOT NULL,
 	FOREIGN KEY (`logger_id`) REFERENCES `loggers`(`id`) ON UPDATE no action ON DELETE no action
@@ -150,6 +151,7 @@ CREATE INDEX `sessions_started_at` ON `sessions` (`started_at`);--> statement-br
 CREATE INDEX `sessions_logger_id` ON `sessions` (`logger_id`,`started_at`);--> statement-breakpoint
 CREATE INDEX `sessions_mac` ON `sessions` (`mac`);--> statement-breakpoint
 CREATE INDEX `sessions_state` ON `sessions` (`state`);--> statement-breakpoint
+CREATE INDEX `sessions_not_in_limits` ON `sessions` (`started_at`) WHERE limit_status <> 'withinLimits';--> statement-breakpoint
 CREATE INDEX `sessions_unsynced` ON `sessions` (`started_at`) WHERE synced_revision < revision;--> statement-breakpoint
 CREATE TABLE `users` (
 	`id` text PRIMARY KEY NOT NULL,

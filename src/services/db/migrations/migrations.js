@@ -9,4 +9,4 @@ import m0001 from './0001_protect_audit_events.sql';
 m0001
     }
   }
-  // ed444c201d95e67164d1e2dc5382d2b6
+  // 69a344eae7a215604f9feb2f8d3adb7e
