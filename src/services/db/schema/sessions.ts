@@ -70,6 +70,8 @@ export const sessions = sqliteTable(
       .$type<Excursion[]>()
       .notNull()
       .default([]),
+    /** Raised before each PDF build and cleared after it, so that it also counts crashes. */
+    unfinishedPdfBuildCount: integer('unfinished_pdf_build_count').notNull().default(0),
 
     revision: integer('revision').notNull().default(1),
     syncedRevision: integer('synced_revision').notNull().default(0),
@@ -79,6 +81,9 @@ export const sessions = sqliteTable(
     index('sessions_logger_id').on(table.loggerId, table.startedAt),
     index('sessions_mac').on(table.mac),
     index('sessions_state').on(table.state),
+    index('sessions_not_in_limits')
+      .on(table.startedAt)
+      .where(sql`limit_status <> 'withinLimits'`),
     index('sessions_unsynced')
       .on(table.startedAt)
       .where(sql`synced_revision < revision`),
