@@ -14,6 +14,8 @@ export const installations = sqliteTable('installations', {
   lastHash: text('last_hash').notNull(),
   /** The server has answered for every event up to this sequence number. */
   syncedSequence: integer('synced_sequence').notNull().default(0),
+  /** Set once the server is seen to hold events of this chain that the phone lacks. */
+  firstMissingSequence: integer('first_missing_sequence'),
 });
 
 export type InstallationRow = typeof installations.$inferSelect;
