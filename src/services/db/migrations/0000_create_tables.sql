@@ -54,7 +54,8 @@ CREATE TABLE `installations` (
 	`key` text NOT NULL,
 	`last_sequence` integer DEFAULT 0 NOT NULL,
 	`last_hash` text NOT NULL,
-	`synced_sequence` integer DEFAULT 0 NOT NULL
+	`synced_sequence` integer DEFAULT 0 NOT NULL,
+	`first_missing_sequence` integer
 );
 --> statement-breakpoint
 CREATE UNIQUE INDEX `installations_id_unique` ON `installations` (`id`);--> statement-breakpoint
@@ -153,6 +154,11 @@ CREATE INDEX `sessions_mac` ON `sessions` (`mac`);--> statement-breakpoint
 CREATE INDEX `sessions_state` ON `sessions` (`state`);--> statement-breakpoint
 CREATE INDEX `sessions_not_in_limits` ON `sessions` (`started_at`) WHERE limit_status <> 'withinLimits';--> statement-breakpoint
 CREATE INDEX `sessions_unsynced` ON `sessions` (`started_at`) WHERE synced_revision < revision;--> statement-breakpoint
+CREATE TABLE `sync_refusals` (
+	`record_id` text PRIMARY KEY NOT NULL,
+	`message` text NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `users` (
 	`id` text PRIMARY KEY NOT NULL,
 	`email` text NOT NULL,

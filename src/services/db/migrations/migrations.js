@@ -9,4 +9,4 @@ import m0001 from './0001_protect_audit_events.sql';
 m0001
     }
   }
-  // 69a344eae7a215604f9feb2f8d3adb7e
+  // f61decb80aba033d8b43a2c88420e115
