@@ -7,6 +7,8 @@ const ES_MODULE_PACKAGES = [
   '@noble',
   'standard-navigation',
   'uuid',
+  'fast-check',
+  'pure-rand',
   'gifted-charts-core',
 ];
 
