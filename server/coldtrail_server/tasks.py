@@ -25,5 +25,9 @@ def create_celery_app(context: ServerContext) -> Celery:
         worker_enable_remote_control=False,
         task_ignore_result=True,
     )
-    app.task(name=RUN_DUE_JOBS_TASK, shared=False)(lambda: run_due_jobs(context))
+
+    @app.task(name=RUN_DUE_JOBS_TASK, shared=False)
+    def run_due_jobs_task() -> None:
+        run_due_jobs(context)
+
     return app

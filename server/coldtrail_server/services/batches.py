@@ -9,9 +9,10 @@ from sqlmodel import Session
 from coldtrail_server.enums import AuditFlag, ItemStatus, RefusalReason, SessionFlag
 from coldtrail_server.errors import ItemRefusedError
 from coldtrail_server.models import SyncedRow, User
+from coldtrail_server.schemas.auth import UserSummary
 from coldtrail_server.schemas.batches import BatchResponse, InvalidItem, ItemResult
 from coldtrail_server.schemas.records import AuditEventRecord, LoggerRecord, SessionRecord
-from coldtrail_server.services import users
+from coldtrail_server.services import summaries, users
 
 RecordT = TypeVar("RecordT", bound=LoggerRecord | SessionRecord | AuditEventRecord)
 
@@ -56,18 +57,15 @@ def is_update(row: SyncedRow, record: LoggerRecord | SessionRecord) -> bool:
     return record.revision >= row.revision and record.model_dump(mode="json") != row.record
 
 
-def apply_record(
-    db: Session, row: SyncedRow, record: LoggerRecord | SessionRecord, *, sender: User
-) -> None:
-    """Copies `record` to `row`. The sender owns a record whose user is not known here."""
-    # The owner is otherwise left alone, so that the row stays with the team it was made in.
-    if row.record.get("userId") != record.user_id:
-        owner = users.find_user_by_id(db, record.user_id) or sender
-        row.user_id, row.user_email, row.team = owner.id, owner.email, owner.team
-    row.revision = record.revision
-    row.mac = record.mac
-    row.shipment_id = record.shipment_id
-    row.record = record.model_dump(mode="json")
+def resolve_owner(
+    db: Session, record: LoggerRecord | SessionRecord, stored_row: SyncedRow | None, *, sender: User
+) -> UserSummary:
+    """Returns the record's user, or the sender if that user is not known here."""
+    # A stored row stays with the team it was made in, even if its user has since moved.
+    if stored_row and stored_row.record["userId"] == record.user_id:
+        return summaries.summarize_owner(stored_row)
+    user = users.find_user_by_id(db, record.user_id) or sender
+    return UserSummary(id=user.id, email=user.email, team=user.team)
 
 
 def get_owner_flags(row: SyncedRow) -> list[SessionFlag]:

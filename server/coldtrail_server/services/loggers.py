@@ -24,13 +24,10 @@ def store_loggers(db: Session, batch: LoggerBatch, *, sender: User, now: datetim
 
     def store_logger(record: LoggerRecord) -> ItemResult:
         row = db.get(LoggerRow, record.id)
-        if row is None:
-            row = LoggerRow(id=record.id, key_hash=key_hash, received_at=now, record={})
-            _write_logger(db, row, record, sender=sender, now=now)
-        else:
+        if row:
             batches.require_same_key(row.id, stored_key_hash=row.key_hash, key_hash=key_hash)
-            if batches.is_update(row, record):
-                _write_logger(db, row, record, sender=sender, now=now)
+        if row is None or batches.is_update(row, record):
+            row = _write_logger(db, record, row, key_hash=key_hash, sender=sender, now=now)
         flags = batches.get_owner_flags(row)
         return batches.create_result(row.id, flags=flags, revision=row.revision)
 
@@ -38,14 +35,33 @@ def store_loggers(db: Session, batch: LoggerBatch, *, sender: User, now: datetim
 
 
 def _write_logger(
-    db: Session, row: LoggerRow, record: LoggerRecord, *, sender: User, now: datetime
-) -> None:
-    batches.apply_record(db, row, record, sender=sender)
-    row.source = record.source
-    row.registered_at = record.registered_at
-    db.add(row)
-    db.flush()
+    db: Session,
+    record: LoggerRecord,
+    stored_row: LoggerRow | None,
+    *,
+    key_hash: str,
+    sender: User,
+    now: datetime,
+) -> LoggerRow:
+    owner = batches.resolve_owner(db, record, stored_row, sender=sender)
+    row = db.merge(
+        LoggerRow(
+            id=record.id,
+            user_id=owner.id,
+            user_email=owner.email,
+            team=owner.team,
+            received_at=stored_row.received_at if stored_row else now,
+            key_hash=key_hash,
+            revision=record.revision,
+            mac=record.mac,
+            shipment_id=record.shipment_id,
+            source=record.source,
+            registered_at=record.registered_at,
+            record=record.model_dump(mode="json"),
+        )
+    )
     if row.source == LoggerSource.REGISTER:
         registrations.relink_sessions(db, row, now=now)
         logger_feed.update_entry(db, row.mac, now=now)
     changes.publish_change(db, owner_id=row.user_id, teams=[row.team])
+    return row

@@ -27,22 +27,19 @@ def store_sessions(
 
     def store_session(record: SessionRecord) -> ItemResult:
         row = db.get(ExtractionSession, record.id)
-        if row is None:
-            row = ExtractionSession(id=record.id, key_hash=key_hash, record={}, has_result=False)
-            _write_session(db, row, record, sender=sender, now=now)
-        else:
+        if row:
             batches.require_same_key(row.id, stored_key_hash=row.key_hash, key_hash=key_hash)
-            if batches.is_update(row, record):
-                _require_state_allowed(row, record)
-                _write_session(db, row, record, sender=sender, now=now)
+        if row is None or batches.is_update(row, record):
+            _require_state_allowed(row, record)
+            row = _write_session(db, record, row, key_hash=key_hash, sender=sender, now=now)
         flags = [SessionFlag(flag) for flag in row.flags]
         return batches.create_result(row.id, flags=flags, revision=row.revision)
 
     return batches.store_items(batch.items, store_session)
 
 
-def _require_state_allowed(row: ExtractionSession, record: SessionRecord) -> None:
-    if row.state == SessionState.COMPLETE and record.state != SessionState.COMPLETE:
+def _require_state_allowed(row: ExtractionSession | None, record: SessionRecord) -> None:
+    if row and row.state == SessionState.COMPLETE and record.state != SessionState.COMPLETE:
         raise ItemRefusedError(
             RefusalReason.SESSION_COMPLETE,
             f"Session {row.id} is Complete and cannot become {record.state}.",
@@ -50,21 +47,39 @@ def _require_state_allowed(row: ExtractionSession, record: SessionRecord) -> Non
 
 
 def _write_session(
-    db: Session, row: ExtractionSession, record: SessionRecord, *, sender: User, now: datetime
-) -> None:
-    locks.lock_session(db, row.id)
-    batches.apply_record(db, row, record, sender=sender)
-    # History is ordered by the arrival of the result, not of an earlier progress report.
-    if not row.has_result:
-        row.received_at = now
-    row.state = record.state
-    row.started_at = record.started_at
-    row.has_result = record.state == SessionState.COMPLETE or record.csv_sha256 is not None
-    row.search_text = paging.build_search_text(
-        row.shipment_id, row.mac, row.mac.replace(":", ""), row.user_email
+    db: Session,
+    record: SessionRecord,
+    stored_row: ExtractionSession | None,
+    *,
+    key_hash: str,
+    sender: User,
+    now: datetime,
+) -> ExtractionSession:
+    locks.lock_session(db, record.id)
+    owner = batches.resolve_owner(db, record, stored_row, sender=sender)
+    row = db.merge(
+        ExtractionSession(
+            id=record.id,
+            user_id=owner.id,
+            user_email=owner.email,
+            team=owner.team,
+            # History is ordered by the arrival of the result, not of an earlier progress report.
+            received_at=stored_row.received_at if stored_row and stored_row.has_result else now,
+            key_hash=key_hash,
+            revision=record.revision,
+            mac=record.mac,
+            shipment_id=record.shipment_id,
+            state=record.state,
+            started_at=record.started_at,
+            has_result=record.state == SessionState.COMPLETE or record.csv_sha256 is not None,
+            search_text=paging.build_search_text(
+                record.shipment_id, record.mac, record.mac.replace(":", ""), owner.email
+            ),
+            record=record.model_dump(mode="json"),
+        )
     )
-    db.add(row)
     registrations.link_session(db, row)
     registrations.propagate_session(db, row, now=now)
     if row.state == SessionState.COMPLETE:
         logger_feed.update_entry(db, row.mac, now=now)
+    return row
