@@ -1,1 +1,18 @@
-export const common = {};
+export const common = {
+  back: 'Back',
+  cancel: 'Cancel',
+  clearSearch: 'Clear search',
+  close: 'Close',
+  continue: 'Continue',
+  done: 'Done',
+  loading: 'Loading…',
+  openMenu: 'Open menu',
+  openSettings: 'Open settings',
+  retry: 'Retry',
+  save: 'Save',
+  humidityUnit: '%RH',
+  range: '{{low}} to {{high}}',
+  days: { today: 'Today', yesterday: 'Yesterday' },
+  times: { today: 'today, {{time}}', yesterday: 'yesterday, {{time}}' },
+  stepStates: { pending: 'waiting', active: 'in progress', done: 'done', failed: 'failed' },
+};

@@ -1,0 +1,70 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { AppText } from '@/src/shared/atoms/AppText';
+import { Touchable } from '@/src/shared/atoms/Touchable';
+import { createStylesHook } from '@/src/shared/theme/createStylesHook';
+import { RADIUS, SPACING, TARGET_SIZE } from '@/src/shared/theme/tokens';
+
+import type { SingleChoiceProps } from './option';
+
+const SEGMENT_INSET = 3;
+
+interface SegmentedControlProps<Value> extends SingleChoiceProps<Value> {
+  /** Names the group for screen readers. */
+  label: string;
+}
+
+export function SegmentedControl<Value extends string | number>({
+  label,
+  options,
+  value,
+  onChange,
+}: SegmentedControlProps<Value>): ReactElement {
+  const styles = useStyles();
+  return (
+    <View role="radiogroup" aria-label={label} style={styles.track}>
+      {options.map((option) => {
+        const isSelected = option.value === value;
+        return (
+          <Touchable
+            key={option.value}
+            role="radio"
+            aria-checked={isSelected}
+            onPress={() => onChange(option.value)}
+            style={styles.target}
+          >
+            <View style={[styles.segment, isSelected && styles.selected]}>
+              <AppText
+                variant="detailStrong"
+                color={isSelected ? 'onInk' : 'textMuted'}
+                align="center"
+              >
+                {option.label}
+              </AppText>
+            </View>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  track: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    borderRadius: RADIUS.control,
+    borderWidth: 1,
+    borderColor: colors.hairline,
+    backgroundColor: colors.inset,
+  },
+  target: { flexGrow: 1, maxWidth: '100%', minHeight: TARGET_SIZE.regular, padding: SEGMENT_INSET },
+  segment: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    paddingHorizontal: SPACING.sm,
+    borderRadius: RADIUS.control - SEGMENT_INSET,
+  },
+  selected: { backgroundColor: colors.ink },
+}));

@@ -1,0 +1,13 @@
+/** One choice of a `SegmentedControl`, an `OptionGrid` or a `ChoiceSheet`. */
+export interface Option<Value> {
+  value: Value;
+  label: string;
+  /** A second line, where the control has room for one. */
+  description?: string;
+}
+
+export interface SingleChoiceProps<Value> {
+  options: readonly Option<Value>[];
+  value: Value | null;
+  onChange: (value: Value) => void;
+}
