@@ -13,3 +13,19 @@ export const LIMIT_PRESETS = {
 } as const satisfies Record<string, Limits>;
 
 export type LimitPresetName = keyof typeof LIMIT_PRESETS;
+
+export function areLimitsEqual(first: Limits, second: Limits): boolean {
+  return (
+    first.tempLowC === second.tempLowC &&
+    first.tempHighC === second.tempHighC &&
+    first.rhLow === second.rhLow &&
+    first.rhHigh === second.rhHigh
+  );
+}
+
+export const LIMIT_PRESET_NAMES = Object.keys(LIMIT_PRESETS) as LimitPresetName[];
+
+/** Returns null for custom limits. */
+export function findPresetName(limits: Limits): LimitPresetName | null {
+  return LIMIT_PRESET_NAMES.find((name) => areLimitsEqual(LIMIT_PRESETS[name], limits)) ?? null;
+}

@@ -101,6 +101,21 @@ export function markLoggerSynced(services: PlatformServices, id: string, revisio
   });
 }
 
+/** After a restore from a backup, the server may hold a higher revision than this phone. */
+export function raiseLoggerRevision(
+  services: PlatformServices,
+  id: string,
+  minRevision: number,
+): void {
+  runTransaction(services, () => {
+    services.database
+      .update(loggers)
+      .set({ revision: sql`max(${loggers.revision}, ${minRevision})` })
+      .where(eq(loggers.id, id))
+      .run();
+  });
+}
+
 export function markAllLoggersUnsynced(services: PlatformServices): void {
   runTransaction(services, () => {
     services.database.update(loggers).set({ syncedRevision: 0 }).run();
