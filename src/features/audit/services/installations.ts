@@ -11,6 +11,14 @@ export function listInstallations({ database }: PlatformServices): InstallationR
   return database.select().from(installations).orderBy(installations.position).all();
 }
 
+export function getInstallation({ database }: PlatformServices, id: string): InstallationRow {
+  const installation = database.select().from(installations).where(eq(installations.id, id)).get();
+  if (installation === undefined) {
+    throw new Error(`No installation has the id ${id}`);
+  }
+  return installation;
+}
+
 /** Returns the installation that takes new events, and creates it in a new database. */
 export function ensureInstallation(services: PlatformServices): InstallationRow {
   const installation = services.database
@@ -23,7 +31,7 @@ export function ensureInstallation(services: PlatformServices): InstallationRow 
 }
 
 /** Starts a new hash chain under a new id. */
-export function startInstallation(services: PlatformServices, key: string): InstallationRow {
+function startInstallation(services: PlatformServices, key: string): InstallationRow {
   return runTransaction(services, () =>
     services.database
       .insert(installations)
@@ -41,4 +49,27 @@ export function updateInstallation(
   runTransaction(services, () => {
     services.database.update(installations).set(patch).where(eq(installations.id, id)).run();
   });
+}
+
+/**
+ * Notes that the server holds events from `sequence` on that this phone lacks. Further events would
+ * reuse their numbers, so the chain ends here and a new one starts under the same key.
+ */
+export function markEventsMissing(services: PlatformServices, id: string, sequence: number): void {
+  runTransaction(services, () => {
+    const { key, firstMissingSequence } = getInstallation(services, id);
+    updateInstallation(services, id, {
+      firstMissingSequence: Math.min(sequence, firstMissingSequence ?? sequence),
+    });
+    if (firstMissingSequence === null) {
+      startInstallation(services, key);
+    }
+  });
+}
+
+export function countUnsyncedEvents(services: PlatformServices): number {
+  return listInstallations(services).reduce(
+    (total, { lastSequence, syncedSequence }) => total + lastSequence - syncedSequence,
+    0,
+  );
 }

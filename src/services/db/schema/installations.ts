@@ -16,6 +16,8 @@ export const installations = sqliteTable('installations', {
   syncedSequence: integer('synced_sequence').notNull().default(0),
   /** Set once the server is seen to hold events of this chain that the phone lacks. */
   firstMissingSequence: integer('first_missing_sequence'),
+  /** Where the next request for the server's logger feed starts. */
+  loggerFeedCursor: text('logger_feed_cursor'),
 });
 
 export type InstallationRow = typeof installations.$inferSelect;
