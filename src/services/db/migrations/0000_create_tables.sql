@@ -55,7 +55,8 @@ CREATE TABLE `installations` (
 	`last_sequence` integer DEFAULT 0 NOT NULL,
 	`last_hash` text NOT NULL,
 	`synced_sequence` integer DEFAULT 0 NOT NULL,
-	`first_missing_sequence` integer
+	`first_missing_sequence` integer,
+	`logger_feed_cursor` text
 );
 --> statement-breakpoint
 CREATE UNIQUE INDEX `installations_id_unique` ON `installations` (`id`);--> statement-breakpoint

@@ -9,4 +9,4 @@ import m0001 from './0001_protect_audit_events.sql';
 m0001
     }
   }
-  // f61decb80aba033d8b43a2c88420e115
+  // 2dde6805cde96c22c49795a6c45c7e01
