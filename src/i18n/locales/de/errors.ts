@@ -4,6 +4,7 @@ import { loggerErrors } from './errors/logger';
 import { networkErrors } from './errors/network';
 import { settingsErrors } from './errors/settings';
 import { storageErrors } from './errors/storage';
+import { uploadErrors } from './errors/upload';
 import { workflowErrors } from './errors/workflow';
 
 export const errors = {
@@ -14,5 +15,6 @@ export const errors = {
   ...networkErrors,
   ...settingsErrors,
   ...storageErrors,
+  ...uploadErrors,
   ...workflowErrors,
 };

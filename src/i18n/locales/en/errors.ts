@@ -4,6 +4,7 @@ import { loggerErrors } from './errors/logger';
 import { networkErrors } from './errors/network';
 import { settingsErrors } from './errors/settings';
 import { storageErrors } from './errors/storage';
+import { uploadErrors } from './errors/upload';
 import { workflowErrors } from './errors/workflow';
 
 /** Maps each error code to the text that users see. */
@@ -15,5 +16,6 @@ export const errors = {
   ...networkErrors,
   ...settingsErrors,
   ...storageErrors,
+  ...uploadErrors,
   ...workflowErrors,
 };
