@@ -1,0 +1,81 @@
+import { count, eq, getTableColumns, inArray } from 'drizzle-orm';
+
+import { type ExportFileRow, exportFiles } from '@/src/services/db/schema/exportFiles';
+import { sessions } from '@/src/services/db/schema/sessions';
+import { runTransaction } from '@/src/services/db/transactions';
+import type { PlatformServices } from '@/src/services/platform/platformServices';
+
+import { countUnsyncedRecords } from './recordSync';
+import { findFile, recordManualRetry } from './uploadTransitions';
+
+type UploadState = ExportFileRow['uploadState'];
+
+export type QueuedFile = ExportFileRow & { shipmentId: string };
+
+export interface UnsentCounts {
+  /** Every file that is not Uploaded, including the failed ones. */
+  fileCount: number;
+  failedFileCount: number;
+  /** Logger rows, session records and audit events. */
+  recordCount: number;
+}
+
+const UNSENT_STATES: UploadState[] = ['Failed', 'Uploading', 'Pending'];
+const RETRYABLE_STATES: UploadState[] = ['Failed', 'Pending'];
+
+function countFiles({ database }: PlatformServices, states: UploadState[]): number {
+  const row = database
+    .select({ fileCount: count() })
+    .from(exportFiles)
+    .where(inArray(exportFiles.uploadState, states))
+    .get();
+  return row?.fileCount ?? 0;
+}
+
+export function countUnsent(services: PlatformServices): UnsentCounts {
+  return {
+    fileCount: countFiles(services, UNSENT_STATES),
+    failedFileCount: countFiles(services, ['Failed']),
+    recordCount: countUnsyncedRecords(services),
+  };
+}
+
+/** Returns the oldest `limit` files in `state`. */
+export function listFilesInState(
+  { database }: PlatformServices,
+  state: UploadState,
+  limit: number,
+): QueuedFile[] {
+  return database
+    .select({ ...getTableColumns(exportFiles), shipmentId: sessions.shipmentId })
+    .from(exportFiles)
+    .innerJoin(sessions, eq(sessions.id, exportFiles.sessionId))
+    .where(eq(exportFiles.uploadState, state))
+    .orderBy(exportFiles.createdAt)
+    .limit(limit)
+    .all();
+}
+
+/** Returns the first `limit` unsent files: Failed, then Uploading, then Pending. */
+export function listQueuedFiles(services: PlatformServices, limit: number): QueuedFile[] {
+  return UNSENT_STATES.flatMap((state) => listFilesInState(services, state, limit)).slice(0, limit);
+}
+
+/** Resets the attempt count of a Failed or Pending file. The commit starts the sync worker. */
+export function retryUpload(services: PlatformServices, fileId: string): void {
+  const file = findFile(services, fileId);
+  if (file !== undefined && RETRYABLE_STATES.includes(file.uploadState)) {
+    recordManualRetry(services, file);
+  }
+}
+
+export function retryAllUploads(services: PlatformServices): void {
+  runTransaction(services, () => {
+    services.database
+      .select()
+      .from(exportFiles)
+      .where(inArray(exportFiles.uploadState, RETRYABLE_STATES))
+      .all()
+      .forEach((file) => recordManualRetry(services, file));
+  });
+}
