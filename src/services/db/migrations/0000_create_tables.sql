@@ -36,6 +36,7 @@ CREATE TABLE `export_files` (
 	`page_count` integer,
 	`created_at` text NOT NULL,
 	`copied_at` text,
+	`copy_directory` text,
 	`upload_state` text DEFAULT 'Pending' NOT NULL,
 	`attempts` integer DEFAULT 0 NOT NULL,
 	`next_attempt_at` text,

@@ -9,4 +9,4 @@ import m0001 from './0001_protect_audit_events.sql';
 m0001
     }
   }
-  // 2dde6805cde96c22c49795a6c45c7e01
+  // 2f737894a424eace334db6c1345f2a3d
