@@ -77,7 +77,7 @@ export async function createFakeServices<ClockType extends Clock>({
     logoPicker: new FakeLogoPicker(),
     network,
     preferences: new FakeKeyValueStore(),
-    publicDirectory: new FakePublicDirectory(files),
+    publicDirectory: new FakePublicDirectory(),
     reportAssets,
     secureStore: new FakeKeyValueStore(),
     sqlite,

@@ -1,3 +1,4 @@
+import { memoize } from './memoize';
 import { formatHumidityField, formatTemperatureField, formatUtcTime } from './readingFormat';
 import { MISSING_VALUE, type Readings } from './readings';
 import { SECONDS_PER_DAY } from './units';
@@ -5,29 +6,17 @@ import { SECONDS_PER_DAY } from './units';
 const HEADER_LINE = 'logger_id,timestamp,temperature_c,humidity_rh\n';
 const DATE_LENGTH = 'yyyy-MM-ddT'.length;
 
-function memoizeFormat(format: (value: number) => string): (value: number) => string {
-  const texts = new Map<number, string>();
-  return (value) => {
-    let text = texts.get(value);
-    if (text === undefined) {
-      text = format(value);
-      texts.set(value, text);
-    }
-    return text;
-  };
-}
-
 /**
  * Returns UTF-8 without a BOM, with LF after every line.
  * Formatting is the main cost without a JIT, so each distinct field is formatted once.
  */
 export function encodeReadingsCsv(loggerId: string, readings: Readings): Uint8Array {
-  const formatLineStart = memoizeFormat(
-    (dayStartSec) => `${loggerId},${formatUtcTime(dayStartSec).slice(0, DATE_LENGTH)}`,
+  const formatLineStart = memoize(
+    (dayStartSec: number) => `${loggerId},${formatUtcTime(dayStartSec).slice(0, DATE_LENGTH)}`,
   );
-  const formatTimeOfDay = memoizeFormat((timeSec) => formatUtcTime(timeSec).slice(DATE_LENGTH));
-  const formatTemperature = memoizeFormat((value) => `,${formatTemperatureField(value)}`);
-  const formatLineEnd = memoizeFormat((value) => `,${formatHumidityField(value)}\n`);
+  const formatTimeOfDay = memoize((timeSec: number) => formatUtcTime(timeSec).slice(DATE_LENGTH));
+  const formatTemperature = memoize((value: number) => `,${formatTemperatureField(value)}`);
+  const formatLineEnd = memoize((value: number) => `,${formatHumidityField(value)}\n`);
 
   const { timesSec, temperaturesCenti, humiditiesDeci } = readings;
   const lines = Array.from(timesSec, (timeSec, seq) => {

@@ -1,12 +1,10 @@
 export type PublicDirectoryState =
   { status: 'available'; displayName: string } | { status: 'notSelected' } | { status: 'revoked' };
 
-export interface PublicCopy {
-  /** Relative to the file store. */
-  sourcePath: string;
+/** A file one level below the public directory. */
+export interface PublicLocation {
   directoryName: string;
   fileName: string;
-  mimeType: string;
 }
 
 /** Where users browse their files: the Files app on iOS, a directory that they pick on Android. */
@@ -15,6 +13,8 @@ export interface PublicDirectory {
   getState(): Promise<PublicDirectoryState>;
   /** Shows the system's directory picker. The state is unchanged if the user cancels. */
   select(): Promise<void>;
-  /** Never overwrites a file. */
-  copyFile(copy: PublicCopy): Promise<void>;
+  /** Returns null if the file does not exist. */
+  readFile(location: PublicLocation): Promise<Uint8Array | null>;
+  /** Creates the subdirectory. Replaces an existing file, so call `readFile` first. */
+  writeFile(location: PublicLocation, bytes: Uint8Array, mimeType: string): Promise<void>;
 }

@@ -17,6 +17,11 @@ import {
 } from './chunks';
 import { getSession, NEWEST_SESSION_FIRST } from './sessionRows';
 
+function isResumable({ state, receivedCount, error }: SessionRow): boolean {
+  const canContinueTransfer = receivedCount > 0 && error !== 'loggerMemoryChanged';
+  return state === 'Building' || (state === 'Failed' && canContinueTransfer);
+}
+
 /**
  * Returns the logger's latest session if it can be continued: a Failed one that has readings, or
  * one in Building, which needs no logger.
@@ -32,10 +37,7 @@ export function findResumableSession(
     .orderBy(...NEWEST_SESSION_FIRST)
     .limit(1)
     .get();
-  if (session?.state === 'Building' || (session?.state === 'Failed' && session.receivedCount > 0)) {
-    return session;
-  }
-  return null;
+  return session !== undefined && isResumable(session) ? session : null;
 }
 
 function hasPartialFiles(services: PlatformServices, session: SessionRow): boolean {

@@ -27,6 +27,8 @@ export const exportFiles = sqliteTable(
     createdAt: text('created_at').notNull(),
     /** When the copy was placed in the public directory. Null while it is owed. */
     copiedAt: text('copied_at'),
+    /** The copy's directory as users see it, such as `Documents/SHP-1`. */
+    copyDirectory: text('copy_directory'),
 
     uploadState: text('upload_state', { enum: ['Pending', 'Uploading', 'Uploaded', 'Failed'] })
       .notNull()

@@ -1,0 +1,102 @@
+import { createStore } from 'zustand/vanilla';
+
+import { getSession } from '@/src/features/sessions/services/sessionRows';
+import type { ExportFileRow } from '@/src/services/db/schema/exportFiles';
+import { runTransaction } from '@/src/services/db/transactions';
+import { getIsoTime } from '@/src/services/platform/clock';
+import type { PlatformServices } from '@/src/services/platform/platformServices';
+import type { PublicDirectoryState } from '@/src/services/platform/publicDirectory';
+import { defineRuntimeState } from '@/src/services/runtimeState';
+
+import { ensureFileIntact } from './ensureFileIntact';
+import { reportExportError } from './exportErrors';
+import { recordExportEvent } from './exportEvents';
+import { listUncopiedFiles, MIME_TYPES, updateExportFile } from './exportFileRows';
+import { runInQueue } from './exportQueue';
+
+const COPY_QUEUE_NAME = 'publicCopies';
+
+interface CopyStatus {
+  /** Null until the first check. */
+  directory: PublicDirectoryState | null;
+  /** True if the last run could not copy some file. */
+  hasFailed: boolean;
+}
+
+export const getCopyStatusStore = defineRuntimeState(() =>
+  createStore<CopyStatus>(() => ({ directory: null, hasFailed: false })),
+);
+
+function startsWithBytes(bytes: Uint8Array, prefix: Uint8Array): boolean {
+  return prefix.every((byte, index) => byte === bytes[index]);
+}
+
+/** Returns `trip.csv` for number 1, then `trip (2).csv` and so on. */
+function numberFileName(fileName: string, copyNumber: number): string {
+  return copyNumber === 1 ? fileName : fileName.replace(/\.\w+$/, ` (${copyNumber})$&`);
+}
+
+/**
+ * Writes the copy without losing a byte of an existing file: an identical file is left alone, an
+ * interrupted copy is completed, and any other keeps its name. Returns the copy's name.
+ */
+async function writeCopy(
+  { files, publicDirectory }: PlatformServices,
+  file: ExportFileRow,
+  directoryName: string,
+): Promise<string> {
+  const bytes = await files.readBytes(file.localPath);
+  for (let copyNumber = 1; ; copyNumber += 1) {
+    const location = { directoryName, fileName: numberFileName(file.fileName, copyNumber) };
+    const existingBytes = (await publicDirectory.readFile(location)) ?? new Uint8Array();
+    if (startsWithBytes(bytes, existingBytes)) {
+      if (existingBytes.length < bytes.length) {
+        await publicDirectory.writeFile(location, bytes, MIME_TYPES[file.kind]);
+      }
+      return location.fileName;
+    }
+  }
+}
+
+async function copyFile(
+  services: PlatformServices,
+  fileId: string,
+  rootName: string,
+): Promise<void> {
+  const file = await ensureFileIntact(services, fileId);
+  const session = getSession(services, file.sessionId);
+  const fileName = await writeCopy(services, file, session.shipmentId);
+
+  runTransaction(services, () => {
+    updateExportFile(services, fileId, {
+      copiedAt: getIsoTime(services.clock),
+      copyDirectory: `${rootName}/${session.shipmentId}`,
+    });
+    const { kind, sha256 } = file;
+    recordExportEvent(services, session, { action: 'copy', kind, fileName, sha256 });
+  });
+}
+
+/** Copies every file that has no public copy yet. The outcome goes to the status store. */
+export async function copyOwedFiles(services: PlatformServices): Promise<void> {
+  const statusStore = getCopyStatusStore(services);
+  const reportFailure = (error: unknown): void => {
+    statusStore.setState({ hasFailed: true });
+    reportExportError(services, error);
+  };
+
+  await runInQueue(services, COPY_QUEUE_NAME, async () => {
+    const directory = await services.publicDirectory.getState();
+    statusStore.setState({ directory, hasFailed: false });
+    if (directory.status === 'available') {
+      for (const file of listUncopiedFiles(services)) {
+        await copyFile(services, file.id, directory.displayName).catch(reportFailure);
+      }
+    }
+  }).catch(reportFailure);
+}
+
+export async function selectPublicDirectory(services: PlatformServices): Promise<void> {
+  await services.publicDirectory.select();
+  await copyOwedFiles(services);
+}
