@@ -1,3 +1,66 @@
 import type { settings as english } from '../en/settings';
 
-export const settings: typeof english = {};
+export const settings: typeof english = {
+  title: 'Einstellungen',
+  report: {
+    title: 'Bericht',
+    footnote: 'Gilt ab dem nächsten Auslesen. Fertige Berichte ändern sich nie.',
+    previewLabel: 'Vorschau der Kopfzeile: {{title}}',
+    sampleShipmentId: 'SHP-12345',
+    titleLabel: 'Berichtstitel',
+    saveTitle: 'Titel speichern',
+    titleSaved: 'Titel gespeichert',
+    chooseLogo: 'Logo wählen',
+    changeLogo: 'Logo ändern',
+    removeLogo: 'Logo entfernen',
+  },
+  defaults: {
+    title: 'Neue Sendungen',
+    footnote: 'Bei jeder Registrierung änderbar. Logger unterwegs behalten ihre Werte.',
+    interval: 'Standardintervall',
+    capacity: 'Speicher reicht etwa {{duration}}',
+    capacityDays: '{{days}} Tage',
+    temperatureLimits: 'Temperaturgrenzen',
+    humidityLimits: 'Feuchtegrenzen',
+  },
+  limits: {
+    title: 'Grenzwerte',
+    presetsLabel: 'Vorgaben',
+    presets: {
+      default: 'Standard',
+      chilled: 'Gekühlt',
+      frozen: 'Tiefkühl',
+      roomTemperature: 'Raum',
+    },
+    temperature: 'Temperatur',
+    humidity: 'Luftfeuchte',
+    low: 'Untergrenze',
+    high: 'Obergrenze',
+    fields: {
+      tempLowC: 'Untergrenze, Temperatur',
+      tempHighC: 'Obergrenze, Temperatur',
+      rhLow: 'Untergrenze, Luftfeuchte',
+      rhHigh: 'Obergrenze, Luftfeuchte',
+    },
+  },
+  app: {
+    title: 'Dieses Telefon',
+    appearance: 'Darstellung',
+    appearances: { system: 'Wie Telefon', light: 'Hell', dark: 'Dunkel' },
+    language: 'Sprache',
+    languages: { system: 'Wie Telefon', en: 'English', de: 'Deutsch' },
+    version: 'Version',
+  },
+  account: {
+    title: 'Konto',
+    roles: { operator: 'Bedienpersonal', supervisor: 'Teamleitung' },
+    signOut: 'Abmelden',
+    confirmTitle: 'Abmelden?',
+    confirmMessage: 'Logger, Auslesungen und Dateien bleiben auf diesem Telefon.',
+    unsentFiles_one: '{{count}} Datei ist noch nicht hochgeladen',
+    unsentFiles_other: '{{count}} Dateien sind noch nicht hochgeladen',
+    unsentRecords_one: '{{count}} Eintrag ist noch nicht gesendet',
+    unsentRecords_other: '{{count}} Einträge sind noch nicht gesendet',
+    unsentAdvice: 'Das Senden geht weiter, sobald sich wieder jemand anmeldet.',
+  },
+};
