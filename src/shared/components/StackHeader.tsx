@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/src/shared/atoms/AppText';
 import { IconButton } from '@/src/shared/atoms/IconButton';
-import { SPACING } from '@/src/shared/theme/tokens';
 import { goBack } from '@/src/shared/navigation/goBack';
+import { SPACING } from '@/src/shared/theme/tokens';
 
 const BACK_ICONS = { back: 'chevron-back', close: 'close' } as const;
 

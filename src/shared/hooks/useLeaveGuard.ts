@@ -7,23 +7,35 @@ export interface LeaveGuard {
   /** Repeats the blocked navigation. */
   confirmLeave: () => void;
   cancelLeave: () => void;
-  /** Call it just before a navigation that needs no confirmation, as after saving. */
+  /** Ends the guard. Call it just before a navigation that needs no confirmation. */
   allowLeave: () => void;
 }
 
 /** While `isActive`, blocks every way of leaving the screen: header, gesture and back button. */
 export function useLeaveGuard(isActive: boolean): LeaveGuard {
   const [blockedNavigation, setBlockedNavigation] = useState<{ repeat: () => void } | null>(null);
-  const allowLeave = usePreventRemove(isActive, ({ repeat }) => setBlockedNavigation({ repeat }));
+  const [isLeaving, setIsLeaving] = useState(false);
+  const isBlocking = isActive && !isLeaving;
+  const disablePrevention = usePreventRemove(isBlocking, ({ repeat }) =>
+    setBlockedNavigation({ repeat }),
+  );
+
+  if (!isBlocking && blockedNavigation !== null) {
+    setBlockedNavigation(null);
+  }
+
+  function allowLeave(): void {
+    setIsLeaving(true);
+    disablePrevention();
+  }
 
   function confirmLeave(): void {
-    setBlockedNavigation(null);
     allowLeave();
     blockedNavigation?.repeat();
   }
 
   return {
-    isConfirming: isActive && blockedNavigation !== null,
+    isConfirming: blockedNavigation !== null,
     confirmLeave,
     cancelLeave: () => setBlockedNavigation(null),
     allowLeave,
