@@ -1,4 +1,4 @@
-import { and, eq, gte } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 
 import { type ExportFileRow, exportFiles } from '@/src/services/db/schema/exportFiles';
 import { sessions } from '@/src/services/db/schema/sessions';
@@ -6,11 +6,10 @@ import type { PlatformServices } from '@/src/services/platform/platformServices'
 
 import { countIntactRecords } from './chunks';
 
-interface LoggerMemory {
-  mac: string;
+interface IntactExtraction {
   firstRecordHex: string;
-  /** On the logger's clock. The extraction's last record must not be older. */
-  minLastRecordTimeSec: number;
+  /** On the logger's clock. */
+  lastRecordTimeSec: number;
 }
 
 export async function isFileIntact(
@@ -23,11 +22,12 @@ export async function isFileIntact(
   );
 }
 
-/** Tells whether this phone has a complete extraction whose CSV is intact or can be rebuilt. */
-export async function hasIntactExtraction(
+/** Returns the full extractions that start with the record and whose CSV is intact or rebuildable. */
+export async function listIntactExtractions(
   services: PlatformServices,
-  { mac, firstRecordHex, minLastRecordTimeSec }: LoggerMemory,
-): Promise<boolean> {
+  mac: string,
+  firstRecordHex: string,
+): Promise<IntactExtraction[]> {
   const candidates = services.database
     .select({ session: sessions, file: exportFiles })
     .from(sessions)
@@ -36,20 +36,20 @@ export async function hasIntactExtraction(
       and(
         eq(sessions.mac, mac),
         eq(sessions.firstRecordHex, firstRecordHex),
-        gte(sessions.lastRecordTimeSec, minLastRecordTimeSec),
         eq(sessions.receivedCount, sessions.expectedCount),
         eq(exportFiles.kind, 'CSV'),
       ),
     )
     .all();
 
+  const extractions: IntactExtraction[] = [];
   for (const { session, file } of candidates) {
-    if (
+    const isIntact =
       (await isFileIntact(services, file)) ||
-      (await countIntactRecords(services, session)) === session.expectedCount
-    ) {
-      return true;
+      (await countIntactRecords(services, session)) === session.expectedCount;
+    if (isIntact && session.lastRecordTimeSec !== null) {
+      extractions.push({ firstRecordHex, lastRecordTimeSec: session.lastRecordTimeSec });
     }
   }
-  return false;
+  return extractions;
 }

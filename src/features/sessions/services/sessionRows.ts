@@ -125,6 +125,21 @@ export function markSessionSynced(
   });
 }
 
+/** Lets a phone that was restored from a backup overtake the revision that the server holds. */
+export function raiseSessionRevision(
+  services: PlatformServices,
+  sessionId: string,
+  minRevision: number,
+): void {
+  runTransaction(services, () => {
+    services.database
+      .update(sessions)
+      .set({ revision: sql`max(${sessions.revision}, ${minRevision})` })
+      .where(eq(sessions.id, sessionId))
+      .run();
+  });
+}
+
 export function markAllSessionsUnsynced(services: PlatformServices): void {
   runTransaction(services, () => {
     services.database.update(sessions).set({ syncedRevision: 0 }).run();

@@ -11,5 +11,4 @@ export const storageErrors: typeof english = {
   pdfBuildFailed:
     'Der PDF-Bericht konnte nicht erstellt werden. Die CSV-Datei ist gespeichert. Versuchen Sie es erneut.',
   fileOpenFailed: 'Die Datei konnte nicht geöffnet oder geteilt werden. Versuchen Sie es erneut.',
-  copyFailed: 'Einige Dateien konnten nicht kopiert werden. Die Originale bleiben in Coldtrail.',
 };

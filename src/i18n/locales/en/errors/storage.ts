@@ -5,5 +5,4 @@ export const storageErrors = {
   csvMismatch: 'The CSV is damaged and could not be rebuilt. Extract the logger again.',
   pdfBuildFailed: 'The PDF report could not be built. The CSV is saved. Try again.',
   fileOpenFailed: 'The file could not be opened or shared. Try again.',
-  copyFailed: 'Some files could not be copied. The originals are safe in Coldtrail.',
 };
