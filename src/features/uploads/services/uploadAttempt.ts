@@ -2,7 +2,7 @@ import { createStore } from 'zustand/vanilla';
 
 import { AppError, toAppError } from '@/src/domain/errors';
 import { markTokenExpired } from '@/src/features/auth/services/token';
-import { updateUploadState } from '@/src/features/exports/services/exportFileRows';
+import { getExportFile, updateUploadState } from '@/src/features/exports/services/exportFileRows';
 import { ensureFileIntact } from '@/src/features/exports/services/ensureFileIntact';
 import type { ExportFileRow } from '@/src/services/db/schema/exportFiles';
 import type { PlatformServices } from '@/src/services/platform/platformServices';
@@ -12,12 +12,7 @@ import { cancelBackgroundUpload } from './backgroundUploads';
 import { startInactivityTimeout } from './inactivityTimeout';
 import { reportUnexpectedError } from './reportUnexpectedError';
 import { sendFile } from './uploadRequest';
-import {
-  findFile,
-  markAttemptFailed,
-  markAttemptInterrupted,
-  markUploaded,
-} from './uploadTransitions';
+import { markAttemptFailed, markAttemptInterrupted, markUploaded } from './uploadTransitions';
 
 /** The percentage sent of the one file that is Uploading. */
 export const getUploadPercentStore = defineRuntimeState(() => createStore(() => 0));
@@ -55,7 +50,7 @@ async function recordFailure(
 ): Promise<void> {
   const isInterrupted = signal.aborted || !(await services.network.isConnected());
   // A background session may have delivered the file during this attempt.
-  if (findFile(services, file.id)?.uploadState !== 'Uploading') {
+  if (getExportFile(services, file.id).uploadState !== 'Uploading') {
     return;
   }
   if (isInterrupted) {

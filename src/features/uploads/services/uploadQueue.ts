@@ -1,12 +1,13 @@
 import { count, eq, getTableColumns, inArray } from 'drizzle-orm';
 
+import { getExportFile } from '@/src/features/exports/services/exportFileRows';
 import { type ExportFileRow, exportFiles } from '@/src/services/db/schema/exportFiles';
 import { sessions } from '@/src/services/db/schema/sessions';
 import { runTransaction } from '@/src/services/db/transactions';
 import type { PlatformServices } from '@/src/services/platform/platformServices';
 
 import { countUnsyncedRecords } from './recordSync';
-import { findFile, recordManualRetry } from './uploadTransitions';
+import { recordManualRetry } from './uploadTransitions';
 
 type UploadState = ExportFileRow['uploadState'];
 
@@ -63,8 +64,8 @@ export function listQueuedFiles(services: PlatformServices, limit: number): Queu
 
 /** Resets the attempt count of a Failed or Pending file. The commit starts the sync worker. */
 export function retryUpload(services: PlatformServices, fileId: string): void {
-  const file = findFile(services, fileId);
-  if (file !== undefined && RETRYABLE_STATES.includes(file.uploadState)) {
+  const file = getExportFile(services, fileId);
+  if (RETRYABLE_STATES.includes(file.uploadState)) {
     recordManualRetry(services, file);
   }
 }

@@ -4,7 +4,7 @@ import type { Actor, AuditDetail, AuditOutcome } from '@/src/domain/auditEvent';
 import type { AppError } from '@/src/domain/errors';
 import { recordAuditEvent } from '@/src/features/audit/services/recordAuditEvent';
 import { getCurrentUser } from '@/src/features/auth/services/currentUser';
-import { updateUploadState } from '@/src/features/exports/services/exportFileRows';
+import { getExportFile, updateUploadState } from '@/src/features/exports/services/exportFileRows';
 import { getSession } from '@/src/features/sessions/services/sessionRows';
 import { type ExportFileRow, exportFiles } from '@/src/services/db/schema/exportFiles';
 import { runTransaction } from '@/src/services/db/transactions';
@@ -19,10 +19,6 @@ import {
 } from '@/src/domain/retryPolicy';
 
 const NO_ERROR = { lastError: null, lastErrorParameters: null, nextAttemptAt: null };
-
-export function findFile(services: PlatformServices, fileId: string): ExportFileRow | undefined {
-  return services.database.select().from(exportFiles).where(eq(exportFiles.id, fileId)).get();
-}
 
 function recordUploadEvent(
   services: PlatformServices,
@@ -57,8 +53,8 @@ function updateFilesWhere(
 
 /** Does nothing if the worker or a background session has already recorded the result. */
 export function markUploaded(services: PlatformServices, fileId: string, remoteUrl: string): void {
-  const file = findFile(services, fileId);
-  if (file === undefined || file.uploadState === 'Uploaded') {
+  const file = getExportFile(services, fileId);
+  if (file.uploadState === 'Uploaded') {
     return;
   }
   runTransaction(services, () => {
