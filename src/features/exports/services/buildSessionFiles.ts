@@ -1,4 +1,4 @@
-import { AppError, hasErrorCode, toAppError } from '@/src/domain/errors';
+import { AppError, toAppError } from '@/src/domain/errors';
 import { markLoggerExtracted } from '@/src/features/loggers/services/loggerRows';
 import { discardCorruptChunks } from '@/src/features/sessions/services/chunks';
 import { listSessions } from '@/src/features/sessions/services/listSessions';
@@ -54,13 +54,10 @@ async function runBuild(
     await runInQueue(services, sessionId, () => build(getSession(services, sessionId)));
   } catch (error) {
     recordFailure(services, sessionId, toAppError(error));
-    // A copy would take space that the reported figure does not include.
-    if (!hasErrorCode(error, 'storageFull')) {
-      await copyOwedFiles(services);
-    }
     throw error;
+  } finally {
+    await copyOwedFiles(services);
   }
-  await copyOwedFiles(services);
   return getSession(services, sessionId);
 }
 

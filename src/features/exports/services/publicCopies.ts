@@ -1,6 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 
-import { getSession } from '@/src/features/sessions/services/sessionRows';
+import { hasErrorCode } from '@/src/domain/errors';
+import { getSession, listSessionsInStates } from '@/src/features/sessions/services/sessionRows';
 import type { ExportFileRow } from '@/src/services/db/schema/exportFiles';
 import { runTransaction } from '@/src/services/db/transactions';
 import { getIsoTime } from '@/src/services/platform/clock';
@@ -77,23 +78,39 @@ async function copyFile(
   });
 }
 
+/** Copies must not take the space that the user frees for such a build. */
+function isBuildWaitingForSpace(services: PlatformServices): boolean {
+  return listSessionsInStates(services, ['Building']).some(({ error }) => error === 'storageFull');
+}
+
 /** Copies every file that has no public copy yet. The outcome goes to the status store. */
 export async function copyOwedFiles(services: PlatformServices): Promise<void> {
   const statusStore = getCopyStatusStore(services);
   const reportFailure = (error: unknown): void => {
-    statusStore.setState({ hasFailed: true });
+    // Trying again cannot help a file whose readings are corrupt. Opening it says what does.
+    if (!hasErrorCode(error, 'readingsCorrupt')) {
+      statusStore.setState({ hasFailed: true });
+    }
     reportExportError(services, error);
   };
 
   await runInQueue(services, COPY_QUEUE_NAME, async () => {
     const directory = await services.publicDirectory.getState();
     statusStore.setState({ directory, hasFailed: false });
-    if (directory.status === 'available') {
+    if (directory.status === 'available' && !isBuildWaitingForSpace(services)) {
       for (const file of listUncopiedFiles(services)) {
         await copyFile(services, file.id, directory.displayName).catch(reportFailure);
       }
     }
   }).catch(reportFailure);
+}
+
+/** Notices that the directory was lost or has come back, and then makes the owed copies. */
+export async function refreshPublicDirectory(services: PlatformServices): Promise<void> {
+  const { status } = await services.publicDirectory.getState();
+  if (status !== getCopyStatusStore(services).getState().directory?.status) {
+    await copyOwedFiles(services);
+  }
 }
 
 export async function selectPublicDirectory(services: PlatformServices): Promise<void> {
