@@ -64,3 +64,39 @@ export type AuditDetail<Type extends AuditEventType> = AuditDetailByType[Type] &
   errorCode?: ErrorCode;
   errorParameters?: ErrorParameters;
 };
+
+/** The fields that a stored row and an event from the server have in common. */
+export interface AuditEvent {
+  id: string;
+  installationId: string;
+  sequence: number;
+  type: AuditEventType;
+  outcome: AuditOutcome;
+  at: string;
+  userEmail: string;
+  sessionId: string | null;
+  shipmentId: string | null;
+  mac: string | null;
+  detail: string;
+}
+
+/**
+ * Omits each `started` event whose outcome is the very next event of its chain, since that event
+ * says the same and more. A start that a crash left without an outcome stays.
+ */
+export function omitFinishedStarts<Event extends AuditEvent>(events: readonly Event[]): Event[] {
+  const getKey = (event: Event, sequence: number): string =>
+    [event.installationId, sequence, event.type, event.mac, event.sessionId].join();
+  const outcomeKeys = new Set(
+    events
+      .filter(({ outcome }) => outcome !== 'started')
+      .map((event) => getKey(event, event.sequence)),
+  );
+  return events.filter(
+    (event) =>
+      event.outcome !== 'started' ||
+      // The start of an upload is a manual retry, which its outcome does not mention.
+      event.type === 'upload' ||
+      !outcomeKeys.has(getKey(event, event.sequence + 1)),
+  );
+}

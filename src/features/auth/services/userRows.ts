@@ -37,3 +37,9 @@ export function saveSignedInUser(
   });
   return row;
 }
+
+/** Returns the address of everyone who has signed in on this phone, in alphabetical order. */
+export function listUserEmails({ database }: PlatformServices): string[] {
+  const rows = database.select({ email: users.email }).from(users).orderBy(users.email).all();
+  return rows.map(({ email }) => email);
+}
