@@ -1,0 +1,132 @@
+import type { Actor } from '@/src/domain/auditEvent';
+import { hasErrorCode, toAppError } from '@/src/domain/errors';
+import { requireCurrentUser } from '@/src/features/auth/services/currentUser';
+import { buildSessionFiles } from '@/src/features/exports/services/buildSessionFiles';
+import { runWithLoggerLock } from '@/src/features/loggers/services/loggerLock';
+import { getLogger } from '@/src/features/loggers/services/loggerRows';
+import { findResumableSession } from '@/src/features/sessions/services/resumeSession';
+import type { LoggerRow } from '@/src/services/db/schema/loggers';
+import type { SessionRow } from '@/src/services/db/schema/sessions';
+import { assertBluetoothReady } from '@/src/services/logger/connectLogger';
+import { throwIfAborted } from '@/src/services/logger/loggerErrors';
+import type { PlatformServices } from '@/src/services/platform/platformServices';
+
+import {
+  type ExtractionProgress,
+  INITIAL_PROGRESS,
+  type ProgressUpdater,
+} from './extractionProgress';
+import {
+  cancelSession,
+  markSessionFailed,
+  markSessionTransferred,
+  resumeSession,
+  startSession,
+} from './sessionTransitions';
+import { transferRecords } from './transferRecords';
+
+interface ExtractOptions {
+  /** An abort cancels the transfer and discards its readings. Building ignores it. */
+  signal: AbortSignal;
+  onProgress?: (progress: ExtractionProgress) => void;
+}
+
+interface ExtractionContext {
+  loggerRow: LoggerRow;
+  actor: Actor;
+  signal: AbortSignal;
+  updateProgress: ProgressUpdater;
+}
+
+/**
+ * Downloads the logger's readings and saves the CSV and the PDF. It continues the logger's
+ * resumable session if there is one. Returns the Complete session.
+ */
+export async function extractLogger(
+  services: PlatformServices,
+  loggerId: string,
+  { signal, onProgress }: ExtractOptions,
+): Promise<SessionRow> {
+  let progress = INITIAL_PROGRESS;
+  const context: ExtractionContext = {
+    loggerRow: getLogger(services, loggerId),
+    actor: requireCurrentUser(services),
+    signal,
+    updateProgress(patch) {
+      progress = { ...progress, ...patch };
+      onProgress?.(progress);
+    },
+  };
+
+  return runWithLoggerLock(services, context.loggerRow.mac, async () => {
+    try {
+      return await runExtraction(services, context);
+    } catch (error) {
+      // A second run starts a new session after the first code, and repairs the chunks after the second.
+      if (hasErrorCode(error, 'loggerMemoryChanged') || hasErrorCode(error, 'readingsCorrupt')) {
+        return runExtraction(services, context);
+      }
+      throw error;
+    }
+  });
+}
+
+async function runExtraction(
+  services: PlatformServices,
+  context: ExtractionContext,
+): Promise<SessionRow> {
+  const resumableSession = findResumableSession(services, context.loggerRow.id);
+  const session =
+    resumableSession?.state === 'Building'
+      ? resumableSession
+      : await runTransfer(services, resumableSession, context);
+
+  context.updateProgress({ ...getSessionProgress(session), phase: 'savingCsv', buildFraction: 0 });
+  return buildSessionFiles(services, session.id, {
+    onProgress: ({ step, fraction }) =>
+      context.updateProgress({
+        phase: step === 'csv' ? 'savingCsv' : 'buildingPdf',
+        buildFraction: fraction,
+      }),
+  });
+}
+
+/** Returns the session in the state Building. If it rejects, the session is Failed or Cancelled. */
+async function runTransfer(
+  services: PlatformServices,
+  failedSession: SessionRow | null,
+  { loggerRow, actor, signal, updateProgress }: ExtractionContext,
+): Promise<SessionRow> {
+  await assertBluetoothReady(services);
+  throwIfAborted(signal);
+  const session =
+    failedSession === null
+      ? await startSession(services, loggerRow, actor)
+      : await resumeSession(services, failedSession, actor);
+  updateProgress({ ...INITIAL_PROGRESS, ...getSessionProgress(session) });
+
+  try {
+    const hasAllRecords =
+      session.receivedCount > 0 && session.receivedCount === session.expectedCount;
+    if (!hasAllRecords) {
+      await transferRecords(services, { loggerRow, session, signal, updateProgress });
+    }
+  } catch (error) {
+    if (signal.aborted) {
+      cancelSession(services, session.id, actor);
+    } else {
+      markSessionFailed(services, session.id, actor, toAppError(error));
+    }
+    throw error;
+  }
+  return markSessionTransferred(services, session.id, actor);
+}
+
+function getSessionProgress(session: SessionRow): Partial<ExtractionProgress> {
+  return {
+    sessionId: session.id,
+    batteryPercent: session.batteryPercent,
+    receivedCount: session.receivedCount,
+    expectedCount: session.loggerClockSec === null ? null : session.expectedCount,
+  };
+}
