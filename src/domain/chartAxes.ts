@@ -9,11 +9,14 @@ export interface Range {
   max: number;
 }
 
-export interface TimeTick {
+interface TimeTick {
   timeSec: number;
-  /** `timeSec` shifted by the UTC offset, to be formatted as UTC. */
-  localTimeSec: number;
   isMidnight: boolean;
+}
+
+export interface TimeLabel {
+  timeSec: number;
+  text: string;
 }
 
 const TIME_STEPS_SEC = [
@@ -87,7 +90,7 @@ export function getTimeTicks(
     const timeSec = nominalSec - offsetSec;
     if (timeSec <= timeRange.max) {
       const localTimeSec = timeSec + getOffsetSec(timeSec);
-      ticks.push({ timeSec, localTimeSec, isMidnight: localTimeSec % SECONDS_PER_DAY === 0 });
+      ticks.push({ timeSec, isMidnight: localTimeSec % SECONDS_PER_DAY === 0 });
     }
   }
   return ticks;

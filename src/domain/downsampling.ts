@@ -1,5 +1,5 @@
 import type { ChartSeries } from './chartSeries';
-import { MISSING_VALUE, type Readings } from './readings';
+import { HUMIDITY_SCALE, MISSING_VALUE, type Readings, TEMPERATURE_SCALE } from './readings';
 import type { Quantity } from './tripSummary';
 
 const MAX_STEP_INTERVALS = 1.5;
@@ -19,7 +19,7 @@ export function downsampleReadings(
   { intervalSec, bucketCount }: DownsamplingOptions,
 ): ChartSeries {
   const values = quantity === 'temperature' ? readings.temperaturesCenti : readings.humiditiesDeci;
-  const divisor = quantity === 'temperature' ? 100 : 10;
+  const divisor = quantity === 'temperature' ? TEMPERATURE_SCALE : HUMIDITY_SCALE;
   const selectedSeqs = selectSeqs(values, bucketCount);
 
   const series: ChartSeries = [];

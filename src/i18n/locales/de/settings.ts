@@ -18,8 +18,7 @@ export const settings: typeof english = {
     title: 'Neue Sendungen',
     footnote: 'Bei jeder Registrierung änderbar. Logger unterwegs behalten ihre Werte.',
     interval: 'Standardintervall',
-    capacity: 'Speicher reicht etwa {{duration}}',
-    capacityDays: '{{days}} Tage',
+    capacity: 'Speicher reicht etwa {{days}} Tage',
     temperatureLimits: 'Temperaturgrenzen',
     humidityLimits: 'Feuchtegrenzen',
   },
@@ -53,7 +52,6 @@ export const settings: typeof english = {
   },
   account: {
     title: 'Konto',
-    roles: { operator: 'Bedienpersonal', supervisor: 'Teamleitung' },
     signOut: 'Abmelden',
     confirmTitle: 'Abmelden?',
     confirmMessage: 'Logger, Auslesungen und Dateien bleiben auf diesem Telefon.',

@@ -16,8 +16,7 @@ export const settings = {
     title: 'New shipments',
     footnote: 'Each registration can change these. Loggers on their way keep theirs.',
     interval: 'Default interval',
-    capacity: 'Memory lasts about {{duration}}',
-    capacityDays: '{{days}} days',
+    capacity: 'Memory lasts about {{days}} days',
     temperatureLimits: 'Temperature limits',
     humidityLimits: 'Humidity limits',
   },
@@ -51,7 +50,6 @@ export const settings = {
   },
   account: {
     title: 'Account',
-    roles: { operator: 'Operator', supervisor: 'Supervisor' },
     signOut: 'Sign out',
     confirmTitle: 'Sign out?',
     confirmMessage: 'Loggers, sessions and files stay on this phone.',

@@ -1,0 +1,48 @@
+import type { PageCanvas } from './PageCanvas';
+import {
+  CONTENT_LEFT,
+  CONTENT_TOP,
+  CONTENT_WIDTH,
+  PAGE_HEIGHT,
+  PRINT_COLORS,
+  TEXT_STYLES,
+} from './pageStyle';
+import type { DataTableContent } from './reportContent';
+import { COLUMN_EDGES } from './tableRows';
+
+export const ROWS_PER_PAGE = 50;
+
+const ROW_HEIGHT = 13.8;
+const ROW_BASELINE = 10.1;
+const ROWS_TOP = CONTENT_TOP + 22;
+const ROW_LEFT = CONTENT_LEFT + 8;
+
+/** Draws what table pages have in common: the column titles and the stripes of `rowCount` rows. */
+export function drawTableGrid(
+  canvas: PageCanvas,
+  titles: DataTableContent['columnTitles'],
+  rowCount: number,
+): void {
+  const columns = [
+    { title: titles.number, x: 0, align: 'left' },
+    { title: titles.time, x: COLUMN_EDGES.timeStart, align: 'left' },
+    { title: titles.temperature, x: COLUMN_EDGES.temperatureEnd, align: 'right' },
+    { title: titles.humidity, x: COLUMN_EDGES.humidityEnd, align: 'right' },
+  ] as const;
+  for (const { title, x, align } of columns) {
+    canvas.drawText(title, { x: ROW_LEFT + x, y: ROWS_TOP - 6 }, { ...TEXT_STYLES.heading, align });
+  }
+  canvas.strokeRule({ x: CONTENT_LEFT, y: ROWS_TOP - 0.6 }, CONTENT_WIDTH, PRINT_COLORS.outline);
+
+  for (let rowIndex = 1; rowIndex < rowCount; rowIndex += 2) {
+    const y = ROWS_TOP + rowIndex * ROW_HEIGHT;
+    const stripe = { x: CONTENT_LEFT, y, width: CONTENT_WIDTH, height: ROW_HEIGHT };
+    canvas.fillBox(stripe, PRINT_COLORS.stripe);
+  }
+}
+
+/** Positions the output of a `RowsEncoder` on the grid. */
+export function drawTableRows(canvas: PageCanvas, rowOperators: string): void {
+  const firstBaseline = PAGE_HEIGHT - ROWS_TOP - ROW_BASELINE;
+  canvas.appendOperators(`BT ${ROW_HEIGHT} TL ${ROW_LEFT} ${firstBaseline} Td\n${rowOperators}ET`);
+}
