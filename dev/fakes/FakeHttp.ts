@@ -1,6 +1,8 @@
 import type { Http } from '@/src/services/platform/http';
 import type { Network } from '@/src/services/platform/network';
 
+import { FakeWebSocket } from './FakeWebSocket';
+
 type RequestHandler = (request: Request) => Promise<Response>;
 
 async function refuseConnection(request: Request): Promise<Response> {
@@ -11,6 +13,7 @@ async function refuseConnection(request: Request): Promise<Response> {
 export class FakeHttp implements Http {
   baseUrl = 'https://coldtrail.invalid';
   handleRequest: RequestHandler = refuseConnection;
+  handleSocket: (url: string) => WebSocket | FakeWebSocket = (url) => new FakeWebSocket(url);
 
   constructor(private readonly network: Network) {}
 
@@ -18,6 +21,7 @@ export class FakeHttp implements Http {
   connectToServer(baseUrl: string): void {
     this.baseUrl = baseUrl;
     this.handleRequest = (request) => fetch(request);
+    this.handleSocket = (url) => new WebSocket(url);
   }
 
   async fetch(request: Request): Promise<Response> {
@@ -28,6 +32,6 @@ export class FakeHttp implements Http {
   }
 
   createWebSocket(url: string): WebSocket {
-    return new WebSocket(url);
+    return this.handleSocket(url) as WebSocket;
   }
 }
