@@ -1,4 +1,4 @@
-import { buf as computeCrc32 } from 'crc-32';
+import crc32 from 'crc-32';
 import { and, eq, gt, gte, lt, sql } from 'drizzle-orm';
 
 import { AppError } from '@/src/domain/errors';
@@ -53,7 +53,7 @@ async function readChunk(services: PlatformServices, chunk: ChunkRow): Promise<U
     return null;
   }
   const bytes = await services.files.readBytes(path);
-  return computeCrc32(bytes) === chunk.checksum ? bytes : null;
+  return crc32.buf(bytes) === chunk.checksum ? bytes : null;
 }
 
 /** Writes a chunk file. Its records count as stored only once the returned row is committed. */
@@ -73,7 +73,7 @@ export async function writeChunk(
     bytes,
     remainingBytes,
   });
-  return { sessionId, startSeq, recordCount: records.length, checksum: computeCrc32(bytes) };
+  return { sessionId, startSeq, recordCount: records.length, checksum: crc32.buf(bytes) };
 }
 
 /**
