@@ -15,7 +15,12 @@ import { startAppServices } from '../startup/startAppServices';
 import { useStoredSettings } from '../startup/useStoredSettings';
 
 export function RootLayout(): ReactElement | null {
+  const services = useServices();
   const areSettingsLoaded = useStoredSettings();
+
+  // Runs before any screen mounts, so that crash recovery cannot meet a live transfer.
+  useEffect(() => startAppServices(services), [services]);
+
   if (!areSettingsLoaded) {
     return null;
   }
@@ -30,13 +35,11 @@ export function RootLayout(): ReactElement | null {
 }
 
 function RootStack(): ReactElement {
-  const services = useServices();
   const isSignedIn = useDatabaseQuery(getCurrentUser) !== null;
 
   useEffect(() => {
     hideSplashScreen();
-    return startAppServices(services);
-  }, [services]);
+  }, []);
 
   return (
     <Stack screenOptions={useStackOptions()}>

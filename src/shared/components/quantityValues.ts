@@ -1,0 +1,23 @@
+import type { Limits } from '@/src/domain/limits';
+import type { Excursion, Quantity } from '@/src/domain/tripSummary';
+
+/** The precision with which readings are stored. */
+export const FRACTION_DIGITS: Record<Quantity, number> = { temperature: 2, humidity: 1 };
+
+/** `value` is in °C or %RH. A missing value is beyond neither limit. */
+export function findLimitDirection(
+  value: number | null,
+  quantity: Quantity,
+  limits: Limits,
+): Excursion['direction'] | null {
+  const [low, high] =
+    quantity === 'temperature'
+      ? [limits.tempLowC, limits.tempHighC]
+      : [limits.rhLow, limits.rhHigh];
+  if (value === null || (value >= low && value <= high)) {
+    return null;
+  }
+  return value < low ? 'low' : 'high';
+}
+
+export const DIRECTION_ICONS = { high: 'arrow-up', low: 'arrow-down' } as const;
