@@ -55,11 +55,16 @@ export function getValueAxis(series: ChartSeries, limitRange: Range, quantity: Q
     : axis;
 }
 
-/** Returns the limits and the axis ends, without ticks under `minSpacing` of the axis apart. */
+/**
+ * Returns the limits and the axis ends, or the middle where the two coincide.
+ * A tick that is closer to an earlier one than `minSpacing` of the axis is left out.
+ */
 export function getValueTicks(axis: Range, limitRange: Range, minSpacing: number): number[] {
   const minDistance = (axis.max - axis.min) * minSpacing;
   const ticks: number[] = [];
-  for (const value of [limitRange.max, limitRange.min, axis.max, axis.min]) {
+  const isAxisInsideLimits = axis.min === limitRange.min && axis.max === limitRange.max;
+  const otherValues = isAxisInsideLimits ? [(axis.min + axis.max) / 2] : [axis.max, axis.min];
+  for (const value of [limitRange.max, limitRange.min, ...otherValues]) {
     if (ticks.every((tick) => Math.abs(tick - value) >= minDistance)) {
       ticks.push(value);
     }

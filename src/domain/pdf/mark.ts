@@ -1,7 +1,6 @@
 import { drawSvgPath, LineCapStyle, LineJoinStyle, setLineJoin } from '@cantoo/pdf-lib';
 
 import { BRAND_MARK } from '../brandMark';
-
 import { type PageCanvas, parseColor, type Point } from './PageCanvas';
 import { PAGE_HEIGHT } from './pageStyle';
 

@@ -1,12 +1,11 @@
 import { getFraction, getValueAxis, getValueTicks } from '../chartAxes';
-
 import type { Box, PageCanvas } from './PageCanvas';
 import { CONTENT_LEFT, CONTENT_RIGHT, PAGE_WIDTH, PRINT_COLORS, TEXT_STYLES } from './pageStyle';
 import type { ChartContent } from './reportContent';
 import { drawSectionTitle } from './summarySections';
 
 const PLOT_LEFT = CONTENT_LEFT + 26;
-const TITLE_HEIGHT = 17;
+const TITLE_HEIGHT = 21;
 const TIME_AXIS_HEIGHT = 12;
 const VALUE_LABEL_HEIGHT = 9;
 const LINE_WIDTH = 0.9;
@@ -36,6 +35,7 @@ export function drawChart(
   const axis = getValueAxis(chart.series, limitRange, chart.quantity);
   const getY = (value: number): number => plot.y + plot.height * (1 - getFraction(value, axis));
   const bandTop = getY(limitRange.max);
+  canvas.strokeRule(plot, plot.width);
   const band = { ...plot, y: bandTop, height: getY(limitRange.min) - bandTop };
   canvas.fillBox(band, PRINT_COLORS.successTint);
   drawTimeAxis(canvas, chart, plot);

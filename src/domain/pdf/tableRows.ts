@@ -6,7 +6,6 @@ import { formatHumidityField, formatTemperatureField, formatUtcTime } from '../r
 import { MISSING_VALUE } from '../readings';
 import { formatUtcOffset } from '../timeZone';
 import { SECONDS_PER_DAY } from '../units';
-
 import { formatColor } from './PageCanvas';
 import { PRINT_COLORS } from './pageStyle';
 import type { DataTableContent } from './reportContent';

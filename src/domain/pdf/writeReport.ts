@@ -3,7 +3,6 @@ import { PDFDocument, PDFName, type PDFRef, StandardFonts } from '@cantoo/pdf-li
 import { zlibSync } from 'fflate';
 
 import { memoize } from '../memoize';
-
 import { drawTableGrid, drawTableRows, ROWS_PER_PAGE } from './dataTable';
 import { embedLogo } from './logo';
 import { PageCanvas } from './PageCanvas';
@@ -95,7 +94,8 @@ export async function writeReport(
 
 async function createDocument(content: ReportContent): Promise<PDFDocument> {
   const document = await PDFDocument.create({ updateMetadata: false });
-  document.registerFontkit(fontkit);
+  // The two packages' declarations disagree on which font tables can be null.
+  document.registerFontkit(fontkit as Parameters<PDFDocument['registerFontkit']>[0]);
   document.setTitle(`${content.shipmentId} · ${content.title}`, { showInWindowTitleBar: true });
   document.setLanguage(content.language);
   document.setProducer(content.producer);

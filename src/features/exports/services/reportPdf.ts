@@ -9,6 +9,11 @@ import { createYieldPoint } from '@/src/services/platform/yieldPoint';
 import { createReportContext } from './reportContext';
 import { describeSummary } from './reportSummary';
 
+type ReportServices = Pick<
+  PlatformServices,
+  'clock' | 'crashReporter' | 'files' | 'lifecycle' | 'reportAssets'
+>;
+
 interface ReportRequest {
   /** Must have its summary fields set. */
   session: SessionRow;
@@ -20,7 +25,7 @@ interface ReportRequest {
 
 /** Reads neither the settings nor the time of day, so the same session gives the same bytes. */
 export async function buildReportPdf(
-  services: PlatformServices,
+  services: ReportServices,
   { session, readings, csvSha256, onProgress }: ReportRequest,
 ): Promise<ReportPdf> {
   const yieldIfDue = createYieldPoint(services);
@@ -62,7 +67,7 @@ export async function buildReportPdf(
 
 /** A lost logo must not cost the report, so the Coldtrail mark takes its place. */
 async function loadSessionLogo(
-  services: PlatformServices,
+  services: ReportServices,
   { logoPath }: SessionRow,
 ): Promise<Uint8Array | null> {
   try {

@@ -13,7 +13,7 @@ import type { Quantity } from '@/src/domain/tripSummary';
 import { describeExcursion, describeLimitStatus, describeWarning } from '@/src/utils/describeTrip';
 import { listTimeLabels } from '@/src/utils/listTimeLabels';
 
-import type { ReportContext } from './reportContext';
+import { NO_VALUE_TEXT, type ReportContext } from './reportContext';
 import { describeLoggerDetails, describeTripDetails } from './reportDetails';
 
 /** About one bucket for every 2 points of the plot's width. */
@@ -85,8 +85,9 @@ function listStatisticsCells(
     text: formatValue(value),
     isOutOfLimits: value !== null && (value < limitRange.min || value > limitRange.max),
   });
+  const zeroDurationText = mean === null ? NO_VALUE_TEXT : t('report.statistics.none');
   const formatTotal = (durationSec: number): string =>
-    durationSec === 0 ? t('report.statistics.none') : formatters.formatDuration(durationSec);
+    durationSec === 0 ? zeroDurationText : formatters.formatDuration(durationSec);
 
   return [
     t(`report.quantities.${quantity}`),

@@ -8,9 +8,8 @@ import { ListGroup } from '@/src/shared/components/ListGroup';
 import { ValueRow } from '@/src/shared/components/ValueRow';
 import { useFormatters } from '@/src/shared/hooks/useFormatters';
 
-import { useSettings } from '../hooks/useSettings';
-
 import { ChoiceRow } from './ChoiceRow';
+import { useSettings } from '../hooks/useSettings';
 
 export function DefaultsSection(): ReactElement {
   const { t } = useTranslation();

@@ -10,10 +10,9 @@ import { showToast } from '@/src/shared/components/showToast';
 import { useAsyncAction } from '@/src/shared/hooks/useAsyncAction';
 import { SPACING } from '@/src/shared/theme/tokens';
 
+import { HeaderPreview } from './HeaderPreview';
 import { useReportLogo } from '../hooks/useReportLogo';
 import { useSettings } from '../hooks/useSettings';
-
-import { HeaderPreview } from './HeaderPreview';
 
 export function ReportSection(): ReactElement {
   const { t } = useTranslation();

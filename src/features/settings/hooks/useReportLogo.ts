@@ -3,9 +3,8 @@ import { useMemo } from 'react';
 import { type AsyncAction, useAsyncAction } from '@/src/shared/hooks/useAsyncAction';
 import { useServices } from '@/src/shared/hooks/useServices';
 
-import { storeLogo } from '../services/logoStore';
-
 import { useSettings } from './useSettings';
+import { storeLogo } from '../services/logoStore';
 
 interface ReportLogo {
   /** Null while reports carry the Coldtrail mark. */

@@ -21,7 +21,10 @@ export async function storeLogo(services: PlatformServices, pngBytes: Uint8Array
   return logoPath;
 }
 
-export function loadLogoPdf(services: PlatformServices, logoPath: string): Promise<Uint8Array> {
+export function loadLogoPdf(
+  services: Pick<PlatformServices, 'files'>,
+  logoPath: string,
+): Promise<Uint8Array> {
   return services.files.readBytes(getPdfPath(logoPath));
 }
 

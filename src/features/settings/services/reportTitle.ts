@@ -1,4 +1,4 @@
-import { create as createFont } from '@cantoo/fontkit';
+import { create as createFont, type Font } from '@cantoo/fontkit';
 
 import { AppError } from '@/src/domain/errors';
 import type { PlatformServices } from '@/src/services/platform/platformServices';
@@ -17,7 +17,7 @@ export async function parseReportTitle(services: PlatformServices, text: string)
     );
   }
 
-  const font = createFont((await services.reportAssets.loadFonts()).bold);
+  const font = createFont((await services.reportAssets.loadFonts()).bold) as Font;
   const character = characters.find(
     (candidate) => !font.hasGlyphForCodePoint(candidate.codePointAt(0) ?? 0),
   );
