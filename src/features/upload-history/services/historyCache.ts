@@ -1,11 +1,12 @@
 import { QueryClient } from '@tanstack/react-query';
 
 import { getCurrentUser } from '@/src/features/auth/services/currentUser';
-import type { ApiSchemas } from '@/src/services/api/apiClient';
 import { getCommitCountStore } from '@/src/services/db/transactions';
 import { getIsoTime } from '@/src/services/platform/clock';
 import type { PlatformServices } from '@/src/services/platform/platformServices';
 import { defineRuntimeState } from '@/src/services/runtimeState';
+
+import type { ShipmentPage } from './historyTypes';
 
 export const DOWNLOAD_DIRECTORY = 'downloads';
 
@@ -18,7 +19,7 @@ export interface SavedPage {
   /** The page's format may differ between versions of the app. */
   appVersion: string;
   savedAt: string;
-  page: ApiSchemas['ShipmentPage'];
+  page: ShipmentPage;
 }
 
 /** The screens disable their queries while offline, and offer their own Retry. */
@@ -35,7 +36,7 @@ export async function saveFirstPage(
   services: PlatformServices,
   userId: string,
   scope: HistoryScope,
-  page: SavedPage['page'],
+  page: ShipmentPage,
 ): Promise<void> {
   if (getCurrentUser(services)?.id !== userId) {
     return;

@@ -1,9 +1,9 @@
 import { requireCurrentUser } from '@/src/features/auth/services/currentUser';
 import { sendAuthorizedRequest } from '@/src/features/auth/services/token';
-import type { ApiSchemas } from '@/src/services/api/apiClient';
 import type { PlatformServices } from '@/src/services/platform/platformServices';
 
 import { type HistoryScope, saveFirstPage } from './historyCache';
+import type { RemoteFile, RemoteSessionDetail, ShipmentDetail, ShipmentPage } from './historyTypes';
 
 export interface HistoryFilter {
   scope: HistoryScope;
@@ -15,7 +15,7 @@ export async function fetchShipmentPage(
   { scope, search }: HistoryFilter,
   cursor: string | undefined,
   signal?: AbortSignal,
-): Promise<ApiSchemas['ShipmentPage']> {
+): Promise<ShipmentPage> {
   const userId = requireCurrentUser(services).id;
   const query = { mine: scope === 'mine', search, cursor };
   const page = await sendAuthorizedRequest(services, (client) =>
@@ -35,7 +35,7 @@ export async function fetchUnassignedFiles(
   services: PlatformServices,
   { scope, search }: HistoryFilter,
   signal?: AbortSignal,
-): Promise<ApiSchemas['UploadSummary'][]> {
+): Promise<RemoteFile[]> {
   const query = { mine: scope === 'mine', search };
   const page = await sendAuthorizedRequest(services, (client) =>
     client.GET('/uploads', { params: { query }, signal }),
@@ -47,7 +47,7 @@ export function fetchShipment(
   services: PlatformServices,
   shipmentId: string,
   signal?: AbortSignal,
-): Promise<ApiSchemas['ShipmentDetail']> {
+): Promise<ShipmentDetail> {
   return sendAuthorizedRequest(services, (client) =>
     client.GET('/shipments/{shipment_id}', {
       params: { path: { shipment_id: shipmentId } },
@@ -60,7 +60,7 @@ export function fetchSession(
   services: PlatformServices,
   sessionId: string,
   signal?: AbortSignal,
-): Promise<ApiSchemas['SessionDetail']> {
+): Promise<RemoteSessionDetail> {
   return sendAuthorizedRequest(services, (client) =>
     client.GET('/sessions/{session_id}', { params: { path: { session_id: sessionId } }, signal }),
   );

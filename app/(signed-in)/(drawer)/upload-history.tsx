@@ -1,0 +1,1 @@
+export { UploadHistoryScreen as default } from '@/src/features/upload-history/screens/UploadHistoryScreen';

@@ -1,0 +1,1 @@
+export { RemoteSessionScreen as default } from '@/src/features/upload-history/screens/RemoteSessionScreen';

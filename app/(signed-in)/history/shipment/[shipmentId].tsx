@@ -1,0 +1,1 @@
+export { ShipmentScreen as default } from '@/src/features/upload-history/screens/ShipmentScreen';
