@@ -5,6 +5,7 @@ import { buildSessionFiles } from '@/src/features/exports/services/buildSessionF
 import { runWithLoggerLock } from '@/src/features/loggers/services/loggerLock';
 import { getLogger } from '@/src/features/loggers/services/loggerRows';
 import { findResumableSession } from '@/src/features/sessions/services/resumeSession';
+import { getSession } from '@/src/features/sessions/services/sessionRows';
 import type { LoggerRow } from '@/src/services/db/schema/loggers';
 import type { SessionRow } from '@/src/services/db/schema/sessions';
 import { assertBluetoothReady } from '@/src/services/logger/connectLogger';
@@ -26,7 +27,10 @@ import {
 import { transferRecords } from './transferRecords';
 
 interface ExtractOptions {
-  /** An abort cancels the transfer and discards its readings. Building ignores it. */
+  /**
+   * An abort cancels the transfer and discards its readings, unless its reason is an `AppError`
+   * with the code `transferStopped`. Building the files ignores it.
+   */
   signal: AbortSignal;
   onProgress?: (progress: ExtractionProgress) => void;
 }
@@ -62,11 +66,13 @@ export async function extractLogger(
     try {
       return await runExtraction(services, context);
     } catch (error) {
-      // A second run starts a new session after the first code, and repairs the chunks after the second.
-      if (hasErrorCode(error, 'loggerMemoryChanged') || hasErrorCode(error, 'readingsCorrupt')) {
-        return runExtraction(services, context);
+      const hasMemoryChanged = hasErrorCode(error, 'loggerMemoryChanged');
+      if (!hasMemoryChanged && !hasErrorCode(error, 'readingsCorrupt')) {
+        throw error;
       }
-      throw error;
+      // The second run starts a new session, or downloads the corrupt chunks again.
+      context.updateProgress({ hasMemoryChanged });
+      return runExtraction(services, context);
     }
   });
 }
@@ -103,7 +109,7 @@ async function runTransfer(
     failedSession === null
       ? await startSession(services, loggerRow, actor)
       : await resumeSession(services, failedSession, actor);
-  updateProgress({ ...INITIAL_PROGRESS, ...getSessionProgress(session) });
+  updateProgress({ ...getSessionProgress(session), phase: 'searching', recordsPerSecond: null });
 
   try {
     const hasAllRecords =
@@ -112,10 +118,13 @@ async function runTransfer(
       await transferRecords(services, { loggerRow, session, signal, updateProgress });
     }
   } catch (error) {
-    if (signal.aborted) {
-      cancelSession(services, session.id, actor);
-    } else {
+    const { receivedCount } = getSession(services, session.id);
+    if (!signal.aborted) {
       markSessionFailed(services, session.id, actor, toAppError(error));
+    } else if (hasErrorCode(signal.reason, 'transferStopped') && receivedCount > 0) {
+      markSessionFailed(services, session.id, actor, signal.reason);
+    } else {
+      cancelSession(services, session.id, actor);
     }
     throw error;
   }

@@ -16,6 +16,8 @@ export interface ExtractionProgress {
   recordsPerSecond: number | null;
   /** Of the file that is being built, from 0 to 1. */
   buildFraction: number;
+  /** True if an earlier session could not be continued, so that this one started from the beginning. */
+  hasMemoryChanged: boolean;
 }
 
 export type ProgressUpdater = (patch: Partial<ExtractionProgress>) => void;
@@ -29,6 +31,7 @@ export const INITIAL_PROGRESS: ExtractionProgress = {
   expectedCount: null,
   recordsPerSecond: null,
   buildFraction: 0,
+  hasMemoryChanged: false,
 };
 
 const RATE_SAMPLE_COUNT = 20;
@@ -48,6 +51,10 @@ export function createRateMeter(
     const addedCount = receivedCount - oldest.receivedCount;
     return elapsedSec > 0 && addedCount > 0 ? addedCount / elapsedSec : null;
   };
+}
+
+export function isBuildingFiles({ phase }: ExtractionProgress): boolean {
+  return phase === 'savingCsv' || phase === 'buildingPdf';
 }
 
 export function estimateRemainingSec(progress: ExtractionProgress): number | null {

@@ -29,5 +29,6 @@ export const loggerErrors: typeof english = {
     'Der Speicher des Loggers wurde während dieses Auslesens gelöscht oder überschrieben. Die zuvor empfangenen Messwerte bleiben erhalten.',
   transferStalled:
     'Zwei Minuten lang kamen keine Messwerte an. Gehen Sie näher heran und versuchen Sie es erneut.',
+  transferStopped: 'Die Übertragung wurde angehalten, bevor alle Messwerte angekommen waren.',
   transferInterrupted: 'Die App wurde während der Übertragung geschlossen.',
 };

@@ -18,5 +18,6 @@ export const loggerErrors = {
   loggerMemoryChanged:
     'The logger’s memory was erased or overwritten during this extraction. The readings received before are kept.',
   transferStalled: 'No readings arrived for two minutes. Move closer and try again.',
+  transferStopped: 'The transfer was stopped before all readings had arrived.',
   transferInterrupted: 'The app was closed during the transfer.',
 };

@@ -1,0 +1,1 @@
+export { ExtractScreen as default } from '@/src/features/extraction/screens/ExtractScreen';

@@ -1,0 +1,142 @@
+import type { FakeServices } from '@/dev/fakes/createFakeServices';
+import { addBuildingSession, addFailedSession } from '@/dev/fixtures/completedSession';
+import { addDeployedLogger } from '@/dev/fixtures/deployedLogger';
+import { addLoggerRow } from '@/dev/fixtures/loggerRow';
+import { addSignedInUser } from '@/dev/fixtures/signedInUser';
+import type { FakeLoggerSetup } from '@/dev/simulator/FakeLogger';
+import type { LoggerFaults } from '@/dev/simulator/loggerOptions';
+import { MS_PER_HOUR } from '@/src/domain/units';
+import { sleep } from '@/src/services/platform/clock';
+
+import type { Scenario, ScenarioStep } from './scenario';
+
+/** A real link's, so that a transfer lasts for two minutes. */
+const CONNECTION_INTERVAL_MS = 30;
+
+function prepareExtraction(
+  setup: Partial<FakeLoggerSetup> = {},
+  faults: Partial<LoggerFaults> = {},
+): Scenario['prepare'] {
+  return async (services) => {
+    const { device, row } = await addDeployedLogger(services, { readingCount: 56_000, ...setup });
+    Object.assign(device.faults, faults);
+    return `/extract/${row.id}`;
+  };
+}
+
+function waitMs(delayMs: number): ScenarioStep {
+  return { run: (services) => sleep(services.clock, delayMs) };
+}
+
+/** Skips the 20 s of retries that a missing logger takes. */
+function speedUpTimers(services: FakeServices): void {
+  const { clock } = services;
+  const setTimer = clock.setTimer.bind(clock);
+  clock.setTimer = (callback, delayMs) => setTimer(callback, delayMs / 20);
+}
+
+export const scenarios: Scenario[] = [
+  {
+    name: 'extract-searching',
+    prepare: prepareExtraction({}, { isOutOfRange: true }),
+    steps: [{ waitFor: 'Searching for the logger' }],
+  },
+  {
+    name: 'extract-connecting',
+    prepare: prepareExtraction({ rssiDbm: -72 }, { isSilent: true }),
+    steps: [{ waitFor: 'Fair signal' }],
+  },
+  {
+    name: 'extract-transferring',
+    prepare: prepareExtraction({ connectionIntervalMs: CONNECTION_INTERVAL_MS }),
+    steps: [{ waitFor: 'Connected' }, waitMs(4000)],
+  },
+  {
+    name: 'extract-reconnecting',
+    prepare: prepareExtraction({}, { disconnectAtFraction: 0.12, outageMs: MS_PER_HOUR }),
+    steps: [{ waitFor: 'Reconnecting' }],
+  },
+  {
+    name: 'extract-confirm-stop',
+    prepare: prepareExtraction({ connectionIntervalMs: CONNECTION_INTERVAL_MS }),
+    steps: [
+      { waitFor: 'Connected' },
+      waitMs(2000),
+      { press: 'Cancel' },
+      { waitFor: 'Stop the transfer?' },
+    ],
+  },
+  {
+    name: 'extract-not-found',
+    async prepare(services) {
+      speedUpTimers(services);
+      await addSignedInUser(services);
+      return `/extract/${addLoggerRow(services).id}`;
+    },
+    steps: [{ waitFor: 'Could not connect' }],
+  },
+  {
+    name: 'extract-failed',
+    async prepare(services) {
+      const { device, row } = await addDeployedLogger(services, { readingCount: 2016 });
+      device.faults.disconnectAtFraction = 0.7;
+      device.faults.outageMs = MS_PER_HOUR;
+      speedUpTimers(services);
+      return `/extract/${row.id}`;
+    },
+    steps: [{ waitFor: 'Resume' }],
+  },
+  {
+    name: 'extract-memory-changed',
+    async prepare(services) {
+      const session = await addFailedSession(services, { readingCount: 900, receivedCount: 400 });
+      const setup = { mac: session.mac, connectionIntervalMs: CONNECTION_INTERVAL_MS };
+      services.gatt.addLogger(setup).recordTrip(56_000);
+      return `/extract/${session.loggerId}`;
+    },
+    steps: [{ waitFor: 'Started again' }, waitMs(2000)],
+  },
+  {
+    name: 'extract-password',
+    prepare: prepareExtraction({ password: 'warehouse-7' }),
+    steps: [{ waitFor: 'Enter password' }],
+  },
+  {
+    name: 'extract-not-a-logger',
+    prepare: prepareExtraction({ kind: 'beacon' }),
+    steps: [{ waitFor: 'Could not connect' }],
+  },
+  {
+    name: 'extract-building',
+    async prepare(services) {
+      const session = await addBuildingSession(services, { readingCount: 2016 });
+      services.reportAssets = { loadFonts: () => new Promise(() => undefined) };
+      return `/extract/${session.loggerId}`;
+    },
+    steps: [{ waitFor: 'Transfer complete' }, waitMs(500)],
+  },
+  {
+    name: 'extract-storage-full',
+    async prepare(services) {
+      const session = await addBuildingSession(services, { readingCount: 56_000 });
+      services.files.capacityBytes = 1_000_000;
+      return `/extract/${session.loggerId}`;
+    },
+    steps: [{ waitFor: 'Storage is full' }],
+  },
+  {
+    name: 'extract-bluetooth-off',
+    async prepare(services) {
+      services.bluetooth.setStatus('poweredOff');
+      return prepareExtraction()(services);
+    },
+    steps: [{ waitFor: 'Bluetooth is off' }],
+  },
+  {
+    name: 'extract-unknown-logger',
+    async prepare(services) {
+      await addSignedInUser(services);
+      return '/extract/unknown';
+    },
+  },
+];
