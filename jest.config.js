@@ -36,7 +36,7 @@ function createPlatformProject(platform) {
     preset: `jest-expo/${platform}`,
     resolver: 'react-native-reanimated/jest/resolver',
     setupFilesAfterEnv: ['<rootDir>/dev/testing/setupPlatformTests.ts'],
-    testMatch: ['**/__tests__/**/*.test.tsx', '**/__tests__/**/native*.test.ts'],
+    testMatch: ['**/__tests__/**/*.test.tsx', '**/{__tests__,e2e}/**/native*.test.ts'],
   };
 }
 
@@ -48,7 +48,11 @@ module.exports = {
       displayName: 'node',
       testMatch: ['**/__tests__/**/*.test.ts', '!**/native*.test.ts'],
     },
-    { ...nodeOptions, displayName: 'integration', testMatch: ['<rootDir>/e2e/**/*.test.ts'] },
+    {
+      ...nodeOptions,
+      displayName: 'integration',
+      testMatch: ['<rootDir>/e2e/**/*.test.ts', '!**/native*.test.ts'],
+    },
     createPlatformProject('ios'),
     createPlatformProject('android'),
   ],
