@@ -20,3 +20,12 @@ export function addLabel(
   }
   return { ...labels, logger: { rawText, ...parseMacLabel(rawText, labels.shipment?.shipmentId) } };
 }
+
+/** Returns the shipment ID or the MAC, or null if that label has not been entered. */
+export function getLabelValue(labels: Partial<LabelPair>, kind: LabelKind): string | null {
+  return (kind === 'shipment' ? labels.shipment?.shipmentId : labels.logger?.mac) ?? null;
+}
+
+export function isLabelPair(labels: Partial<LabelPair>): labels is LabelPair {
+  return labels.shipment !== undefined && labels.logger !== undefined;
+}

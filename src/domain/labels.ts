@@ -54,6 +54,11 @@ export function parseMacLabel(text: string, shipmentId?: string): LoggerLabel {
   return { mac, serial: SERIAL_FIELD.exec(text)?.[1] ?? null };
 }
 
+/** Returns text that `parseMacLabel` reads back as the same label. */
+export function formatLoggerLabel({ mac, serial }: LoggerLabel): string {
+  return serial === null ? mac : `MAC:${mac},SERIAL:${serial};`;
+}
+
 function isLoggerLabel(text: string, knownMac: string | undefined): boolean {
   const mac = findMac(text);
   if (mac === null) {

@@ -29,3 +29,8 @@ export const LIMIT_PRESET_NAMES = Object.keys(LIMIT_PRESETS) as LimitPresetName[
 export function findPresetName(limits: Limits): LimitPresetName | null {
   return LIMIT_PRESET_NAMES.find((name) => areLimitsEqual(LIMIT_PRESETS[name], limits)) ?? null;
 }
+
+/** Copies the limits out of a larger object, such as the settings. */
+export function pickLimits({ tempLowC, tempHighC, rhLow, rhHigh }: Limits): Limits {
+  return { tempLowC, tempHighC, rhLow, rhHigh };
+}

@@ -30,7 +30,7 @@ export async function findUnsavedReadings(
   }
   const firstRecord = await readRecord(logger, 0);
   const { timeSec: lastTimeSec } = await readRecord(logger, recordCount - 1);
-  const savedUntilSec = await findSavedUntilSec(services, mac, firstRecord);
+  const savedUntilSec = await findSavedUntilSec(services, mac, formatRecordHex(firstRecord));
 
   // A last record that is older than the extraction means that the clock has restarted since.
   if (savedUntilSec === null || lastTimeSec < savedUntilSec) {
@@ -44,20 +44,18 @@ export async function findUnsavedReadings(
   return { count: recordCount - firstUnsavedIndex, firstTimeSec, lastTimeSec };
 }
 
-/** Returns how far the longest extraction that starts with `firstRecord` reaches. */
+/** Returns how far the longest extraction that starts with `firstRecordHex` reaches. */
 async function findSavedUntilSec(
   services: PlatformServices,
   mac: string,
-  firstRecord: LoggerRecord,
+  firstRecordHex: string,
 ): Promise<number | null> {
   const remoteExtraction = findRemoteLogger(services, mac)?.extraction;
   const extractions = [
-    ...(await listIntactExtractions(services, mac)),
-    ...(remoteExtraction ? [remoteExtraction] : []),
+    ...(await listIntactExtractions(services, mac, firstRecordHex)),
+    ...(remoteExtraction?.firstRecordHex === firstRecordHex ? [remoteExtraction] : []),
   ];
-  const endTimesSec = extractions
-    .filter(({ firstRecordHex }) => firstRecordHex === formatRecordHex(firstRecord))
-    .map(({ lastRecordTimeSec }) => lastRecordTimeSec);
+  const endTimesSec = extractions.map(({ lastRecordTimeSec }) => lastRecordTimeSec);
   return endTimesSec.length === 0 ? null : Math.max(...endTimesSec);
 }
 

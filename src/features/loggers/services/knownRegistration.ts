@@ -4,6 +4,7 @@ import { loggers } from '@/src/services/db/schema/loggers';
 import type { RemoteRegistration } from '@/src/services/db/schema/remoteLoggers';
 import type { PlatformServices } from '@/src/services/platform/platformServices';
 
+import { findActiveLogger } from './loggerRows';
 import { findRemoteLogger } from './remoteLoggers';
 
 export interface RegistrationLookup {
@@ -27,6 +28,13 @@ export function lookUpRegistration(
   };
 }
 
+/** Returns the shipment that this logger was last registered or received for, if one is known. */
+export function findLastShipmentId(services: PlatformServices, mac: string): string | null {
+  const candidates = [...listRegistrations(services, mac), findActiveLogger(services, mac)];
+  const [latest] = candidates.filter((candidate) => candidate !== null).sort(compareNewestFirst);
+  return latest?.shipmentId ?? null;
+}
+
 /** Returns the registrations of `mac`, newest first. */
 function listRegistrations(services: PlatformServices, mac: string): RemoteRegistration[] {
   const localRegistrations = services.database
@@ -43,6 +51,13 @@ function listRegistrations(services: PlatformServices, mac: string): RemoteRegis
   const remoteRegistration = findRemoteLogger(services, mac)?.registration;
   // The sort is stable, so this phone's row comes before the server's copy of it.
   return [...localRegistrations, ...(remoteRegistration ? [remoteRegistration] : [])].sort(
-    (first, second) => Date.parse(second.registeredAt) - Date.parse(first.registeredAt),
+    compareNewestFirst,
   );
+}
+
+function compareNewestFirst(
+  first: { registeredAt: string },
+  second: { registeredAt: string },
+): number {
+  return Date.parse(second.registeredAt) - Date.parse(first.registeredAt);
 }

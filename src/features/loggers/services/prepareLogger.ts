@@ -1,4 +1,5 @@
 import type { Actor, AuditDetail, AuditSubject } from '@/src/domain/auditEvent';
+import type { DeviceStep } from '@/src/domain/deviceSteps';
 import { AppError } from '@/src/domain/errors';
 import type { LoggerLabel } from '@/src/domain/labels';
 import { MS_PER_SECOND } from '@/src/domain/units';
@@ -11,9 +12,6 @@ import { findUnsavedReadings } from './eraseGuard';
 import { assertNoEraseWarnings } from './eraseWarnings';
 import { connectToLogger } from './loggerConnection';
 
-export const DEVICE_STEPS = ['connect', 'factoryReset', 'erase', 'interval', 'clock'] as const;
-export type DeviceStep = (typeof DEVICE_STEPS)[number];
-
 export interface RegisterProgress {
   /** The running step. All earlier steps have succeeded. */
   step: DeviceStep;
@@ -21,7 +19,7 @@ export interface RegisterProgress {
   info?: LoggerInfo;
 }
 
-export interface Preparation {
+interface Preparation {
   label: LoggerLabel;
   intervalSec: number;
   isEraseConfirmed: boolean;

@@ -1,5 +1,6 @@
 import { v4 as createUuid } from 'uuid';
 
+import { DEVICE_STEPS, type DeviceStep } from '@/src/domain/deviceSteps';
 import { AppError } from '@/src/domain/errors';
 import { INTERVALS_SEC } from '@/src/domain/intervals';
 import { parseMacLabel, parseShipmentLabel } from '@/src/domain/labels';
@@ -14,12 +15,7 @@ import type { PlatformServices } from '@/src/services/platform/platformServices'
 import { toAuditFailure } from './auditFailure';
 import { runWithLoggerLock } from './loggerLock';
 import { findActiveLogger } from './loggerRows';
-import {
-  DEVICE_STEPS,
-  type DeviceStep,
-  prepareLogger,
-  type RegisterProgress,
-} from './prepareLogger';
+import { prepareLogger, type RegisterProgress } from './prepareLogger';
 import { replaceLogger } from './removeLogger';
 
 export interface RegisterRequest {

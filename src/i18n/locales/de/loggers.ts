@@ -43,9 +43,10 @@ export const loggers: typeof english = {
     chilled: 'Gekühlt',
     frozen: 'Tiefgekühlt',
     roomTemperature: 'Raumtemperatur',
-    custom: 'Eigene',
+    custom: 'Andere Grenzwerte',
   },
   stepCount: 'Schritt {{number}} von {{total}}',
+  replaces: 'Ersetzt {{shipmentId}} in der Liste',
   register: {
     title: 'Logger registrieren',
     duplicateMessage:
@@ -53,14 +54,12 @@ export const loggers: typeof english = {
     replace: 'Ersetzen und weiter',
     intervalTitle: 'Wie oft soll er messen?',
     capacityLabel: 'Der Speicher reicht etwa',
-    capacityDays_one: '{{days}} Tag',
-    capacityDays_other: '{{days}} Tage',
+    capacityDays: '{{days}} Tage',
     capacityDetail: '{{recordCount}} Messwerte · voll am {{date}}',
     confirmTitle: 'Bereit zum Einrichten',
     eraseTitle: 'Der Logger wird gelöscht',
     eraseMessage:
       'Speicher und Einstellungen werden zurückgesetzt. Enthält er ungesicherte Messwerte, werden Sie vorher gefragt.',
-    replacesTitle: 'Ersetzt {{shipmentId}} in der Liste',
     confirm: 'Löschen und registrieren',
     progressTitle: 'Logger wird eingerichtet',
     steps: {
@@ -83,13 +82,13 @@ export const loggers: typeof english = {
     unsavedTitle_other: '{{recordCount}} ungesicherte Messwerte',
     unsavedMessage:
       'Keine Auslesung, die dieses Telefon kennt, enthält sie. Das Löschen ist endgültig.',
-    firstReading: 'Erster',
-    lastReading: 'Letzter',
+    firstReading: 'Erster Messwert',
+    lastReading: 'Letzter Messwert',
     unknownTime: 'Unbekannt, Uhr nicht gestellt',
     lowBatteryTitle: 'Batterie schwach: {{percent}}',
     lowBatteryMessage:
       'Der Logger könnte unterwegs ausfallen. Wechseln Sie die Batterie oder nehmen Sie einen anderen Logger.',
-    unchanged: 'Bisher wurde nichts gelöscht.',
+    unchanged: 'Auf {{mac}} wurde noch nichts gelöscht.',
     extractFirst: 'Zuerst auslesen',
     eraseAnyway: 'Trotzdem löschen',
     useOtherLogger: 'Anderen Logger nehmen',
@@ -107,8 +106,6 @@ export const loggers: typeof english = {
     otherShipmentTitle: 'Für Sendung {{shipmentId}} registriert',
     otherShipmentMessage:
       'Prüfen Sie das Etikett. Wenn Sie fortfahren, werden die Messwerte unter {{shipmentId}} gespeichert.',
-    replacesTitle: 'Ersetzt {{shipmentId}} in der Liste',
-    otherLimits: 'Andere Grenzwerte',
     readOnly: 'Beim Annehmen wird nur gelesen. Der Logger bleibt unverändert.',
     confirm: 'Messwerte auslesen',
     progressTitle: 'Logger wird gesucht',
@@ -124,6 +121,8 @@ export const loggers: typeof english = {
     advice: 'Halten Sie das Telefon an den Logger. Der nächste steht oben.',
     searching: 'Suche läuft…',
     unnamed: 'Logger ohne Namen',
+    serial: 'Seriennummer {{serial}}',
+    readingMac: 'MAC-Adresse wird gelesen…',
   },
   password: {
     open: 'Passwort eingeben',

@@ -39,9 +39,10 @@ export const loggers = {
     chilled: 'Chilled',
     frozen: 'Frozen',
     roomTemperature: 'Room temperature',
-    custom: 'Custom',
+    custom: 'Other limits',
   },
   stepCount: 'Step {{number}} of {{total}}',
+  replaces: 'Replaces {{shipmentId}} in Devices',
   register: {
     title: 'Register logger',
     duplicateMessage:
@@ -49,14 +50,12 @@ export const loggers = {
     replace: 'Replace and continue',
     intervalTitle: 'How often should it record?',
     capacityLabel: 'Memory lasts about',
-    capacityDays_one: '{{days}} day',
-    capacityDays_other: '{{days}} days',
+    capacityDays: '{{days}} days',
     capacityDetail: '{{recordCount}} readings · full on {{date}}',
     confirmTitle: 'Ready to prepare the logger',
     eraseTitle: 'This erases the logger',
     eraseMessage:
       'Its memory and settings are reset. If it holds readings that nobody has saved, you are asked first.',
-    replacesTitle: 'Replaces {{shipmentId}} in Devices',
     confirm: 'Erase and register',
     progressTitle: 'Preparing the logger',
     steps: {
@@ -78,13 +77,13 @@ export const loggers = {
     unsavedTitle_one: '{{recordCount}} unsaved reading',
     unsavedTitle_other: '{{recordCount}} unsaved readings',
     unsavedMessage: 'No extraction that this phone knows of holds them. Erasing cannot be undone.',
-    firstReading: 'First',
-    lastReading: 'Last',
+    firstReading: 'First reading',
+    lastReading: 'Last reading',
     unknownTime: 'Unknown, clock not set',
     lowBatteryTitle: 'Low battery: {{percent}}',
     lowBatteryMessage:
       'The logger may stop recording on the way. Change the battery or use a different logger.',
-    unchanged: 'Nothing has been erased yet.',
+    unchanged: 'Nothing on {{mac}} has been erased yet.',
     extractFirst: 'Extract first',
     eraseAnyway: 'Erase anyway',
     useOtherLogger: 'Use a different logger',
@@ -102,8 +101,6 @@ export const loggers = {
     otherShipmentTitle: 'Registered for shipment {{shipmentId}}',
     otherShipmentMessage:
       'Check the label. If you go on, the readings are saved under {{shipmentId}}.',
-    replacesTitle: 'Replaces {{shipmentId}} in Devices',
-    otherLimits: 'Other limits',
     readOnly: 'Receive only reads. Nothing on the logger is changed.',
     confirm: 'Extract readings',
     progressTitle: 'Finding the logger',
@@ -119,6 +116,8 @@ export const loggers = {
     advice: 'Hold the phone against the logger. The closest one is listed first.',
     searching: 'Searching…',
     unnamed: 'Logger without a name',
+    serial: 'Serial {{serial}}',
+    readingMac: 'Reading the MAC address…',
   },
   password: {
     open: 'Enter password',

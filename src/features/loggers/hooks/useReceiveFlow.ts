@@ -1,0 +1,97 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import { useEffect, useEffectEvent, useState } from 'react';
+
+import { type AppError, hasErrorCode } from '@/src/domain/errors';
+import type { LabelPair } from '@/src/domain/labelPair';
+import { formatLoggerLabel, parseMacLabel } from '@/src/domain/labels';
+import type { SearchProgress } from '@/src/services/logger/logger';
+import type { PlatformServices } from '@/src/services/platform/platformServices';
+import { useServices } from '@/src/shared/hooks/useServices';
+
+import { findLastShipmentId } from '../services/knownRegistration';
+import { receiveLogger, type ReceiveRequest } from '../services/receiveLogger';
+import { type FlowExit, useFlowExit } from './useFlowExit';
+import { type LabelSteps, useLabelSteps } from './useLabelSteps';
+import { useLoggerOperation } from './useLoggerOperation';
+
+type ReceiveParameters = { mac?: string; serial?: string };
+
+interface ReceiveAttempt {
+  request: ReceiveRequest;
+  search?: SearchProgress;
+}
+
+interface ReceiveFlow {
+  steps: LabelSteps;
+  exit: FlowExit;
+  /** Null until the operator confirms. */
+  attempt: ReceiveAttempt | null;
+  error: AppError | null;
+  startReceive: (request: ReceiveRequest) => void;
+}
+
+export function useReceiveFlow(): ReceiveFlow {
+  const services = useServices();
+  const parameters = useLocalSearchParams<ReceiveParameters>();
+  const [initialLabels] = useState(() => getInitialLabels(services, parameters));
+  const steps = useLabelSteps({ kinds: ['logger', 'shipment'], initialLabels });
+  const [attempt, setAttempt] = useState<ReceiveAttempt | null>(null);
+
+  const openScannerAtStart = useEffectEvent(() => {
+    if (initialLabels.logger === undefined) {
+      steps.openScanner();
+    }
+  });
+  useEffect(() => openScannerAtStart(), []);
+
+  const operation = useLoggerOperation(async (request: ReceiveRequest, signal) => {
+    const { id } = await receiveLogger(services, request, {
+      signal,
+      onSearchProgress: (search) => setAttempt({ request, search }),
+    });
+    exit.exitFlow(() => router.replace(`/extract/${id}`));
+  });
+
+  function goToPreviousStep(): void {
+    setAttempt(null);
+    operation.clearError();
+    steps.setStepIndex(steps.stepIndex - 1);
+  }
+
+  const canGoBack = steps.stepIndex > 0 && !operation.isPending;
+  const exit = useFlowExit({
+    hasInput: steps.hasInput,
+    goToPreviousStep: canGoBack ? goToPreviousStep : null,
+  });
+
+  return {
+    steps,
+    exit,
+    attempt,
+    error: operation.error,
+    startReceive(request) {
+      setAttempt({ request });
+      operation.run(request);
+    },
+  };
+}
+
+/** "Extract first" passes the logger, whose previous shipment is then suggested. */
+function getInitialLabels(
+  services: PlatformServices,
+  { mac, serial }: ReceiveParameters,
+): Partial<LabelPair> {
+  try {
+    const rawText = formatLoggerLabel({ mac: mac ?? '', serial: serial ?? null });
+    const logger = { rawText, ...parseMacLabel(rawText) };
+    const shipmentId = findLastShipmentId(services, logger.mac);
+    return shipmentId === null
+      ? { logger }
+      : { logger, shipment: { rawText: shipmentId, shipmentId } };
+  } catch (error) {
+    if (hasErrorCode(error, 'macInvalid')) {
+      return {};
+    }
+    throw error;
+  }
+}

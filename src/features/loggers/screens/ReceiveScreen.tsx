@@ -1,0 +1,55 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { isLabelPair } from '@/src/domain/labelPair';
+import { StepList } from '@/src/shared/components/StepList';
+import { describeError } from '@/src/utils/describeError';
+
+import { ConnectionStep } from '../components/flow/ConnectionStep';
+import { FlowHeader } from '../components/flow/FlowHeader';
+import { LabelStep } from '../components/flow/LabelStep';
+import { ReviewStep } from '../components/receive/ReviewStep';
+import { useReceiveFlow } from '../hooks/useReceiveFlow';
+
+export function ReceiveScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { steps, exit, attempt, error, startReceive } = useReceiveFlow();
+  const { stepIndex, kind, labels } = steps;
+  const header = <FlowHeader flowName="receive" stepIndex={stepIndex} exit={exit} />;
+
+  if (kind !== undefined || !isLabelPair(labels)) {
+    return <LabelStep key={kind} kind={kind ?? 'logger'} steps={steps} header={header} />;
+  }
+  if (attempt === null) {
+    const rawLabels = { macLabel: labels.logger.rawText, shipmentLabel: labels.shipment.rawText };
+    return (
+      <ReviewStep
+        header={header}
+        labels={labels}
+        onConfirm={(limits) => startReceive({ ...rawLabels, limits })}
+      />
+    );
+  }
+
+  const title = t('loggers.receive.connect');
+  return (
+    <ConnectionStep
+      header={header}
+      title={t('loggers.receive.progressTitle')}
+      labels={labels}
+      search={attempt.search}
+      error={error}
+      onRetry={() => startReceive(attempt.request)}
+      onCancel={exit.requestExit}
+    >
+      <StepList
+        steps={[
+          error === null
+            ? { title, state: 'active' }
+            : { title, state: 'failed', detail: describeError(t, error) },
+          { title: t('loggers.receive.confirm'), state: 'pending' },
+        ]}
+      />
+    </ConnectionStep>
+  );
+}
