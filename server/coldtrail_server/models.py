@@ -10,8 +10,6 @@ from sqlalchemy.dialects.postgresql import JSONB
 from sqlmodel import Field, SQLModel
 
 from coldtrail_server.enums import (
-    AuditEventType,
-    AuditOutcome,
     FileKind,
     FileVerification,
     JobKind,
@@ -188,8 +186,9 @@ class AuditEvent(SQLModel, table=True):
     id: UUID = Field(primary_key=True)
     installation_id: UUID = Field(foreign_key="installations.id")
     sequence: int
-    type: AuditEventType = Field(sa_column=create_enum_column(AuditEventType))
-    outcome: AuditOutcome = Field(sa_column=create_enum_column(AuditOutcome))
+    # Not enum columns: verification must be able to load a row that was tampered with.
+    type: str = Field(max_length=32)
+    outcome: str = Field(max_length=32)
     at: datetime
     user_id: str
     user_email: str
