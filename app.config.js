@@ -39,6 +39,7 @@ function createAppConfig(repositoryPath) {
       'expo-router',
       'expo-background-task',
       'expo-sqlite',
+      `${repositoryPath}/plugins/withBeaconScanning`,
       ['expo-localization', { supportedLocales: ['en', 'de'] }],
       ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
       ['expo-file-system', { enableFileSharing: true, supportsOpeningDocumentsInPlace: true }],
@@ -46,7 +47,7 @@ function createAppConfig(repositoryPath) {
         'expo-splash-screen',
         {
           image: `${repositoryPath}/assets/splash-icon.png`,
-          imageWidth: 120,
+          imageWidth: 160,
           backgroundColor: '#F2F4F6',
           dark: { backgroundColor: '#0D1217' },
         },

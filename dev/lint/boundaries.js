@@ -15,6 +15,7 @@ const FEATURE_ORDER = [
 ];
 
 const FOUNDATION_TYPES = ['service', 'utils', 'i18n', 'domain'];
+const SHARED_TYPES = ['shared', 'shared-hook'];
 
 const selectTypes = (types) => types.map((type) => ({ element: { type } }));
 
@@ -49,6 +50,7 @@ module.exports = {
       defineFeatureElement('hook', 'hooks'),
       defineFeatureElement('feature-service', 'services'),
       { type: 'shell', pattern: 'src/shell' },
+      { type: 'shared-hook', pattern: 'src/shared/hooks' },
       { type: 'shared', pattern: 'src/shared' },
       { type: 'service', pattern: 'src/services' },
       { type: 'utils', pattern: 'src/utils' },
@@ -67,23 +69,34 @@ module.exports = {
           allowImports('route', selectTypes(['screen', 'shell'])),
           allowImports(
             'shell',
-            selectTypes(['screen', 'hook', 'feature-service', 'shared', ...FOUNDATION_TYPES]),
+            selectTypes([
+              'screen',
+              'hook',
+              'feature-service',
+              ...SHARED_TYPES,
+              ...FOUNDATION_TYPES,
+            ]),
           ),
           ...['screen', 'component'].flatMap((type) => [
             allowImports(type, [
               ...selectOwnFeature(['component', 'hook']),
-              ...selectTypes(['shared', 'utils', 'i18n', 'domain']),
+              ...selectTypes([...SHARED_TYPES, 'utils', 'i18n', 'domain']),
             ]),
             allowTypeImports(type, 'feature-service'),
             allowTypeImports(type, 'service'),
           ]),
-          allowImports('hook', selectTypes(['feature-service', 'shared', ...FOUNDATION_TYPES])),
+          ...['hook', 'shared-hook'].map((type) =>
+            allowImports(
+              type,
+              selectTypes(['feature-service', ...SHARED_TYPES, ...FOUNDATION_TYPES]),
+            ),
+          ),
           allowImports('feature-service', selectTypes(FOUNDATION_TYPES)),
           ...FEATURE_ORDER.slice(1).map((feature, index) => ({
             from: selectFeatureServices(feature),
             allow: { to: FEATURE_ORDER.slice(0, index + 1).map(selectFeatureServices) },
           })),
-          allowImports('shared', selectTypes(FOUNDATION_TYPES)),
+          allowImports('shared', selectTypes([...SHARED_TYPES, ...FOUNDATION_TYPES])),
           allowImports('service', selectTypes(['domain'])),
           allowImports('utils', selectTypes(['i18n', 'domain'])),
           // The error table's keys are the error codes.
