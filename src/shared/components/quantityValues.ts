@@ -1,3 +1,4 @@
+import { getLimitRange } from '@/src/domain/chartAxes';
 import type { Limits } from '@/src/domain/limits';
 import type { Excursion, Quantity } from '@/src/domain/tripSummary';
 
@@ -10,14 +11,11 @@ export function findLimitDirection(
   quantity: Quantity,
   limits: Limits,
 ): Excursion['direction'] | null {
-  const [low, high] =
-    quantity === 'temperature'
-      ? [limits.tempLowC, limits.tempHighC]
-      : [limits.rhLow, limits.rhHigh];
-  if (value === null || (value >= low && value <= high)) {
+  const { min, max } = getLimitRange(limits, quantity);
+  if (value === null || (value >= min && value <= max)) {
     return null;
   }
-  return value < low ? 'low' : 'high';
+  return value < min ? 'low' : 'high';
 }
 
 export const DIRECTION_ICONS = { high: 'arrow-up', low: 'arrow-down' } as const;

@@ -7,6 +7,7 @@ import { EventTimeline } from '@/src/shared/components/EventTimeline';
 import { ExcursionList } from '@/src/shared/components/ExcursionList';
 import { Screen } from '@/src/shared/components/Screen';
 import { StackHeader } from '@/src/shared/components/StackHeader';
+import { TripDetails } from '@/src/shared/components/TripDetails';
 import { TripVerdict } from '@/src/shared/components/TripVerdict';
 import { useFormatters } from '@/src/shared/hooks/useFormatters';
 
@@ -16,7 +17,6 @@ import { RecoveryButtons } from './RecoveryButtons';
 import { SessionFiles } from './SessionFiles';
 import { SessionStateNotice } from './SessionStateNotice';
 import { StatisticsCard } from './StatisticsCard';
-import { TripDetails } from './TripDetails';
 import type { SessionDetail } from '../hooks/useSessionDetail';
 import { useSessionRecovery } from '../hooks/useSessionRecovery';
 

@@ -5,27 +5,11 @@ import type { ChartSeries } from '@/src/domain/chartSeries';
 import type { Limits } from '@/src/domain/limits';
 import type { Quantity, Statistics } from '@/src/domain/tripSummary';
 import { Card } from '@/src/shared/atoms/Card';
-import { type Figure, FigureRow } from '@/src/shared/components/FigureRow';
-import { FRACTION_DIGITS, findLimitDirection } from '@/src/shared/components/quantityValues';
+import { QuantityFigures } from '@/src/shared/components/QuantityFigures';
 import { SegmentedControl } from '@/src/shared/components/SegmentedControl';
 import { TrendChart } from '@/src/shared/components/TrendChart';
-import { useFormatters } from '@/src/shared/hooks/useFormatters';
 
 const QUANTITIES: Quantity[] = ['temperature', 'humidity'];
-
-const STATISTIC_FIELDS = {
-  temperature: [
-    ['min', 'minT'],
-    ['mean', 'meanT'],
-    ['max', 'maxT'],
-    ['mkt', 'mktC'],
-  ],
-  humidity: [
-    ['min', 'minH'],
-    ['mean', 'meanH'],
-    ['max', 'maxH'],
-  ],
-} as const;
 
 interface StatisticsCardProps {
   stats: Statistics;
@@ -35,20 +19,7 @@ interface StatisticsCardProps {
 
 export function StatisticsCard({ stats, limits, chartSeries }: StatisticsCardProps): ReactElement {
   const { t } = useTranslation();
-  const { formatNumber } = useFormatters();
   const [quantity, setQuantity] = useState<Quantity>('temperature');
-  const unit = quantity === 'temperature' ? '°C' : t('common.humidityUnit');
-
-  const figures = STATISTIC_FIELDS[quantity].map(([name, field]): Figure => {
-    // Only the extremes are readings, and so only they can be out of limits.
-    const isExtreme = name === 'min' || name === 'max';
-    const isOutOfLimits = isExtreme && findLimitDirection(stats[field], quantity, limits) !== null;
-    return {
-      label: `${t(`sessions.statistics.${name}`)} ${unit}`,
-      value: formatNumber(stats[field], FRACTION_DIGITS[quantity]),
-      color: isOutOfLimits ? 'alarm' : 'ink',
-    };
-  });
 
   return (
     <Card>
@@ -58,7 +29,7 @@ export function StatisticsCard({ stats, limits, chartSeries }: StatisticsCardPro
         value={quantity}
         onChange={setQuantity}
       />
-      <FigureRow figures={figures} />
+      <QuantityFigures quantity={quantity} stats={stats} limits={limits} />
       <TrendChart series={chartSeries[quantity]} quantity={quantity} limits={limits} />
     </Card>
   );
