@@ -1,0 +1,109 @@
+import { createHash } from 'node:crypto';
+
+import { createNativePhone } from './support/nativePhone';
+import { startTestServer } from './support/testServer';
+
+const CREDENTIALS = { email: 'operator@example.com', password: 'coldtrail-dev' };
+
+let server;
+let phone;
+
+beforeAll(async () => {
+  server = await startTestServer();
+});
+afterAll(() => server.stop());
+
+beforeEach(() => {
+  phone = createNativePhone(server.baseUrl);
+});
+afterEach(() => phone.deleteData());
+
+// The app's modules are required after `launchApp`, so that they belong to that launch.
+
+/** Signs in, switches airplane mode on, and starts to extract a simulated logger. */
+async function startOfflineExtraction() {
+  const services = await phone.launchApp().getServices();
+  const { FakeBluetoothAccess } = require('@/dev/fakes/FakeBluetoothAccess');
+  const { addLoggerRow } = require('@/dev/fixtures/loggerRow');
+  const { FakeGattTransport } = require('@/dev/simulator/FakeGattTransport');
+  const { signIn } = require('@/src/features/auth/services/signIn');
+  const { extractLogger } = require('@/src/features/extraction/services/extractLogger');
+
+  await signIn(services, CREDENTIALS);
+  phone.network.isConnected = false;
+  services.bluetooth = new FakeBluetoothAccess();
+  services.gatt = new FakeGattTransport(services.clock);
+  const { id, mac } = addLoggerRow(services);
+  services.gatt.addLogger({ mac }).recordTrip(120);
+
+  const extraction = extractLogger(services, id, { signal: new AbortController().signal });
+  return { services, extraction };
+}
+
+function readSession(services) {
+  const { listSessions } = require('@/src/features/sessions/services/listSessions');
+  return listSessions(services, { search: '', filter: 'all', limit: 1 })[0];
+}
+
+/** The network returns to a killed app, and the system starts it only for its task. */
+async function runHeadlessTask() {
+  phone.network.isConnected = true;
+  const app = phone.launchApp();
+  expect(await app.runBackgroundTasks()).toEqual(['success']);
+  return app.getServices();
+}
+
+async function expectSessionOnServer(services) {
+  const { getToken } = require('@/src/features/auth/services/token');
+  const { listSessionFiles } = require('@/src/features/exports/services/exportFileRows');
+  const { countUnsent } = require('@/src/features/uploads/services/uploadQueue');
+  const headers = { Authorization: `Bearer ${await getToken(services)}` };
+  const files = listSessionFiles(services, readSession(services).id);
+
+  expect(files).toMatchObject([
+    { kind: 'CSV', uploadState: 'Uploaded' },
+    { kind: 'PDF', uploadState: 'Uploaded' },
+  ]);
+  for (const { remoteUrl, sha256 } of files) {
+    const response = await fetch(server.baseUrl + remoteUrl, { headers });
+    expect(
+      createHash('sha256')
+        .update(await response.bytes())
+        .digest('hex'),
+    ).toBe(sha256);
+  }
+  expect(countUnsent(services)).toEqual({ fileCount: 0, failedFileCount: 0, recordCount: 0 });
+}
+
+test('acceptance check 8: the background task uploads an offline extraction after a kill', async () => {
+  const { extraction } = await startOfflineExtraction();
+  await extraction;
+
+  const services = await runHeadlessTask();
+
+  await expectSessionOnServer(services);
+});
+
+test('acceptance check 8: the background task finishes a session that was killed in Building', async () => {
+  const { prototype } = phone.fileSystem.File;
+  const { write } = prototype;
+  const kill = Promise.withResolvers();
+  // The process dies halfway through writing the PDF.
+  prototype.write = async function writeUntilPdf(bytes) {
+    if (String.fromCharCode(...bytes.slice(0, 4)) !== '%PDF') {
+      return write.call(this, bytes);
+    }
+    await write.call(this, bytes.slice(0, bytes.length / 2));
+    prototype.write = write;
+    kill.resolve();
+    return new Promise(() => {});
+  };
+  const killedApp = await startOfflineExtraction();
+  await kill.promise;
+  expect(readSession(killedApp.services).state).toBe('Building');
+
+  const services = await runHeadlessTask();
+
+  expect(readSession(services).state).toBe('Complete');
+  await expectSessionOnServer(services);
+});

@@ -1,0 +1,132 @@
+import { readdirSync } from 'node:fs';
+import { setTimeout as sleep } from 'node:timers/promises';
+
+import { createNodeServices } from '@/dev/fakes/createNodeServices';
+import { OffsetClock } from '@/dev/fakes/OffsetClock';
+import { addCompletedSession } from '@/dev/fixtures/completedSession';
+import { MS_PER_MINUTE } from '@/src/domain/units';
+import { signIn } from '@/src/features/auth/services/signIn';
+import { listSessionFiles, updateExportFile } from '@/src/features/exports/services/exportFileRows';
+import { fetchSession } from '@/src/features/upload-history/services/historyRequests';
+import { viewRemoteFile } from '@/src/features/upload-history/services/viewRemoteFile';
+import { runSync } from '@/src/features/uploads/services/syncWorker';
+
+import { startTestServer } from './support/testServer';
+
+let server;
+
+beforeAll(async () => {
+  server = await startTestServer();
+});
+afterAll(() => server.stop());
+
+async function createPhone(email) {
+  const services = await createNodeServices(new OffsetClock());
+  services.http.connectToServer(server.baseUrl);
+  await signIn(services, { email, password: 'coldtrail-dev' });
+  return services;
+}
+
+async function setUpExtraction() {
+  const services = await createPhone('operator@example.com');
+  const { id: sessionId } = await addCompletedSession(services);
+  return { services, sessionId, getFiles: () => listSessionFiles(services, sessionId) };
+}
+
+/** Passes the first upload to `handleUpload`, and every other request to the server. */
+function interceptFirstUpload({ http }, handleUpload) {
+  const { handleRequest } = http;
+  http.handleRequest = (request) => {
+    if (!request.url.endsWith('/uploads')) {
+      return handleRequest(request);
+    }
+    http.handleRequest = handleRequest;
+    return handleUpload(request);
+  };
+}
+
+function countStoredFiles() {
+  const entries = readdirSync(server.storageDirectory, { recursive: true, withFileTypes: true });
+  return entries.filter((entry) => entry.isFile()).length;
+}
+
+async function retryAfterBackoff(services) {
+  services.clock.offsetMs += MS_PER_MINUTE;
+  await runSync(services);
+}
+
+async function expectFilesOnServer({ services, sessionId, getFiles }) {
+  const { files } = await fetchSession(services, sessionId);
+  expect(getFiles().map((file) => file.uploadState)).toEqual(['Uploaded', 'Uploaded']);
+  expect(files.map((file) => file.sha256)).toEqual(getFiles().map((file) => file.sha256));
+}
+
+test('a retry after a lost response stores no second file', async () => {
+  const phone = await setUpExtraction();
+  interceptFirstUpload(phone.services, async (request) => {
+    await fetch(request);
+    throw new Error('The response was lost');
+  });
+  await runSync(phone.services);
+  expect(phone.getFiles()[0]).toMatchObject({ uploadState: 'Pending', attempts: 1 });
+  const storedFileCount = countStoredFiles();
+
+  await retryAfterBackoff(phone.services);
+
+  await expectFilesOnServer(phone);
+  expect(countStoredFiles()).toBe(storedFileCount);
+});
+
+test('a server that is killed in mid-upload gets both files once after its restart', async () => {
+  const phone = await setUpExtraction();
+  const storedFileCount = countStoredFiles();
+  interceptFirstUpload(phone.services, async (request) => {
+    const bytes = await request.bytes();
+    async function* sendHalfThenKill() {
+      yield bytes.slice(0, bytes.length / 2);
+      await sleep(200);
+      await server.api.kill();
+    }
+    const { url, headers } = request;
+    return fetch(url, { method: 'POST', headers, body: sendHalfThenKill(), duplex: 'half' });
+  });
+  await runSync(phone.services);
+  expect(phone.getFiles()[0]).toMatchObject({ attempts: 1, lastError: 'serverUnreachable' });
+
+  await server.startApiProcess(server.api.port);
+  await retryAfterBackoff(phone.services);
+
+  await expectFilesOnServer(phone);
+  expect(countStoredFiles()).toBe(storedFileCount + 2);
+});
+
+test('a rebuilt PDF counts as Uploaded if the server holds the earlier build', async () => {
+  const { services, getFiles } = await setUpExtraction();
+  await runSync(services);
+  const [, pdf] = getFiles();
+  await services.files.writeBytes(pdf.localPath, new TextEncoder().encode('%PDF-1.7 rebuilt'));
+  updateExportFile(services, pdf.id, {
+    sizeBytes: services.files.getSizeBytes(pdf.localPath),
+    sha256: await services.files.computeSha256(pdf.localPath),
+    previousSha256s: [pdf.sha256],
+    uploadState: 'Pending',
+    remoteUrl: null,
+  });
+
+  await runSync(services);
+
+  expect(getFiles()[1]).toMatchObject({ uploadState: 'Uploaded', remoteUrl: pdf.remoteUrl });
+});
+
+test('a supervisor opens the CSV that an operator uploaded', async () => {
+  const { services, sessionId, getFiles } = await setUpExtraction();
+  await runSync(services);
+  const supervisor = await createPhone('supervisor@example.com');
+
+  const { files } = await fetchSession(supervisor, sessionId);
+  await viewRemoteFile(supervisor, files[0], 'open');
+
+  const [openedPath] = supervisor.fileViewer.openedPaths;
+  expect(openedPath.endsWith(`/${getFiles()[0].fileName}`)).toBe(true);
+  expect(await supervisor.files.computeSha256(openedPath)).toBe(getFiles()[0].sha256);
+});
