@@ -5,6 +5,8 @@ import { SECONDS_PER_DAY } from './units';
 
 const HEADER_LINE = 'logger_id,timestamp,temperature_c,humidity_rh\n';
 const DATE_LENGTH = 'yyyy-MM-ddT'.length;
+/** Joining in batches lets the garbage collector free each line's strings early. */
+const BATCH_LINE_COUNT = 1000;
 
 /**
  * Returns UTF-8 without a BOM, with LF after every line.
@@ -19,7 +21,8 @@ export function encodeReadingsCsv(loggerId: string, readings: Readings): Uint8Ar
   const formatLineEnd = memoize((value: number) => `,${formatHumidityField(value)}\n`);
 
   const { timesSec, temperaturesCenti, humiditiesDeci } = readings;
-  const lines = Array.from(timesSec, (timeSec, seq) => {
+
+  function formatLine(timeSec: number, seq: number): string {
     const dayStartSec = Math.floor(timeSec / SECONDS_PER_DAY) * SECONDS_PER_DAY;
     return (
       formatLineStart(dayStartSec) +
@@ -27,6 +30,15 @@ export function encodeReadingsCsv(loggerId: string, readings: Readings): Uint8Ar
       formatTemperature(temperaturesCenti[seq] ?? MISSING_VALUE) +
       formatLineEnd(humiditiesDeci[seq] ?? MISSING_VALUE)
     );
-  });
-  return new TextEncoder().encode(HEADER_LINE + lines.join(''));
+  }
+
+  const batches = [HEADER_LINE];
+  for (let startSeq = 0; startSeq < timesSec.length; startSeq += BATCH_LINE_COUNT) {
+    const batchTimesSec = timesSec.subarray(startSeq, startSeq + BATCH_LINE_COUNT);
+    const lines = Array.from(batchTimesSec, (timeSec, offset) =>
+      formatLine(timeSec, startSeq + offset),
+    );
+    batches.push(lines.join(''));
+  }
+  return new TextEncoder().encode(batches.join(''));
 }

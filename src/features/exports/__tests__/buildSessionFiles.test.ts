@@ -7,6 +7,7 @@ import {
 } from '@/dev/fixtures/completedSession';
 import { listTripEvents } from '@/src/features/audit/services/listTripEvents';
 import { requireCurrentUser } from '@/src/features/auth/services/currentUser';
+import { extractLogger } from '@/src/features/extraction/services/extractLogger';
 import { getLogger } from '@/src/features/loggers/services/loggerRows';
 import { loadRecordRange } from '@/src/features/sessions/services/chunks';
 import {
@@ -281,6 +282,16 @@ describe('partial files', () => {
       await loadRecordRange(services, session.id, range),
     );
     expect(findResumableSession(services, session.loggerId)).toEqual(resumed);
+  });
+
+  test('keep Resume out while they are being saved', async () => {
+    const { signal } = new AbortController();
+    const building = buildPartialFiles(services, session.id);
+
+    await expect(extractLogger(services, session.loggerId, { signal })).rejects.toMatchObject({
+      code: 'loggerInUse',
+    });
+    await building;
   });
 
   test('are complete files if the session failed after its last reading', async () => {

@@ -1,4 +1,5 @@
 import { AppError, toAppError } from '@/src/domain/errors';
+import { runWithLoggerLock } from '@/src/features/loggers/services/loggerLock';
 import { markLoggerExtracted } from '@/src/features/loggers/services/loggerRows';
 import { discardCorruptChunks } from '@/src/features/sessions/services/chunks';
 import { listSessions } from '@/src/features/sessions/services/listSessions';
@@ -99,6 +100,29 @@ export function buildSessionFiles(
   });
 }
 
+async function savePartialFiles(
+  services: PlatformServices,
+  { id, state, warnings }: SessionRow,
+  onProgress?: ExportProgressListener,
+): Promise<void> {
+  if (state !== 'Failed') {
+    throw new Error(`Partial files need the state Failed, but session ${id} is ${state}`);
+  }
+  if (findSessionFile(services, id, 'CSV') === null) {
+    await discardCorruptChunks(services, id);
+  } else if (!warnings.includes('partialTransfer')) {
+    throw new AppError('readingsCorrupt', `Session ${id} already has a complete CSV`);
+  }
+
+  const session = getSession(services, id);
+  if (session.receivedCount === 0) {
+    throw new AppError('readingsCorrupt', `Session ${id} has no intact readings`);
+  }
+  await (session.receivedCount === session.expectedCount
+    ? completeSession(services, session, onProgress)
+    : saveMissingFiles(services, session, onProgress));
+}
+
 /**
  * Saves the intact readings of a Failed session. It stays Failed and resumable, unless it turns
  * out to have all its readings.
@@ -108,21 +132,10 @@ export function buildPartialFiles(
   sessionId: string,
   { onProgress }: BuildOptions = {},
 ): Promise<SessionRow> {
-  return runBuild(services, sessionId, async ({ state, expectedCount, warnings }) => {
-    if (state !== 'Failed') {
-      throw new Error(`Partial files need the state Failed, but session ${sessionId} is ${state}`);
-    }
-    if (findSessionFile(services, sessionId, 'CSV') === null) {
-      await discardCorruptChunks(services, sessionId);
-    } else if (!warnings.includes('partialTransfer')) {
-      throw new AppError('readingsCorrupt', `Session ${sessionId} already has a complete CSV`);
-    }
-
-    const session = getSession(services, sessionId);
-    await (session.receivedCount === expectedCount
-      ? completeSession(services, session, onProgress)
-      : saveMissingFiles(services, session, onProgress));
-  });
+  // The lock stops a Resume from continuing this session while its partial CSV is being saved.
+  return runWithLoggerLock(services, getSession(services, sessionId).mac, () =>
+    runBuild(services, sessionId, (session) => savePartialFiles(services, session, onProgress)),
+  );
 }
 
 async function finishBuild(services: PlatformServices, session: SessionRow): Promise<void> {

@@ -5,10 +5,10 @@ const BYTES_PER_MB = 1_000_000;
 /** Room for the database commits that follow a write. */
 const DATABASE_RESERVE_BYTES = 200_000;
 
-// Upper bounds, for files that are not built yet.
+// For files that are not built yet. They cover the longest lines, incompressible values and a logo.
 const CSV_BYTES_PER_READING = 72;
-const PDF_BYTES_PER_READING = 32;
-const PDF_BASE_BYTES = 300_000;
+const PDF_BYTES_PER_READING = 28;
+const PDF_BASE_BYTES = 200_000;
 
 export function estimateCsvBytes(readingCount: number): number {
   return (readingCount + 1) * CSV_BYTES_PER_READING;
