@@ -8,7 +8,7 @@ from contextlib import asynccontextmanager
 from dataclasses import dataclass
 from datetime import datetime
 from pathlib import Path
-from typing import Protocol
+from typing import BinaryIO
 from uuid import UUID, uuid4
 
 import aiofiles
@@ -18,10 +18,6 @@ from coldtrail_server.errors import StorageError
 
 CHUNK_SIZE_BYTES = 1024 * 1024
 HEADER_SIZE_BYTES = 16
-
-
-class AsyncReader(Protocol):
-    async def read(self, size: int, /) -> bytes: ...
 
 
 @dataclass(frozen=True)
@@ -52,7 +48,7 @@ class FileStorage:
         return self.files_directory / session_id.hex[:2] / f"{session_id}.{kind.lower()}"
 
     @asynccontextmanager
-    async def write_temporary_file(self, source: AsyncReader) -> AsyncIterator[TemporaryFile]:
+    async def write_temporary_file(self, source: BinaryIO) -> AsyncIterator[TemporaryFile]:
         """Copies `source` to a file that is deleted on exit unless it was committed."""
         path = self.temporary_directory / uuid4().hex
         try:
@@ -92,15 +88,21 @@ class FileStorage:
                 continue  # Its upload finished after the directory was listed.
 
 
-async def _write_file(source: AsyncReader, path: Path) -> TemporaryFile:
+async def _write_file(source: BinaryIO, path: Path) -> TemporaryFile:
     digest = hashlib.sha256()
     size_bytes = 0
     header = b""
+
+    def read_and_hash_chunk() -> bytes:
+        chunk = source.read(CHUNK_SIZE_BYTES)
+        digest.update(chunk)
+        return chunk
+
     async with aiofiles.open(path, "xb") as file:
-        while chunk := await source.read(CHUNK_SIZE_BYTES):
+        while chunk := await asyncio.to_thread(read_and_hash_chunk):
             header = header or chunk[:HEADER_SIZE_BYTES]
             size_bytes += len(chunk)
-            await asyncio.gather(file.write(chunk), asyncio.to_thread(digest.update, chunk))
+            await file.write(chunk)
         await file.flush()
         await asyncio.to_thread(os.fsync, file.fileno())
     return TemporaryFile(path, size_bytes, digest.hexdigest(), header)

@@ -75,6 +75,7 @@ class Phone:
     def build_session(self, **overrides):
         temperatures = {"minT": 4.0, "maxT": 5.0, "meanT": 4.5, "mktC": 4.52}
         humidities = {"minH": 50.0, "maxH": 52.0, "meanH": 51.0}
+        no_excursions = {side: {"count": 0, "durationSec": 0} for side in ("low", "high")}
         return {
             "id": str(uuid4()),
             "revision": 1,
@@ -95,9 +96,12 @@ class Phone:
             "limitStatus": "withinLimits",
             "warnings": [],
             "excursionCount": 0,
+            "excursionTotals": {"temperature": no_excursions, "humidity": no_excursions},
             "longestExcursions": [],
             "firstRecordHex": "6b3a1c0004003200",
             "lastRecordTimeSec": 1799049900,
+            "loggerClockSec": 1799571600,
+            "phoneClockSec": 1799571602,
             "csvSha256": compute_sha256(CSV_CONTENT),
             "pdfSha256": compute_sha256(PDF_CONTENT),
             "error": None,

@@ -42,7 +42,7 @@ async def create_upload(
                 sender=user,
             )
 
-    async with context.storage.write_temporary_file(form.file) as file:
+    async with context.storage.write_temporary_file(form.file.file) as file:
         uploads.validate_content(file, form.kind, expected_sha256=form.sha256)
         await run_in_threadpool(store_upload, file)
     return UploadResponse(remote_url=summaries.get_remote_url(form.session_id, form.kind))

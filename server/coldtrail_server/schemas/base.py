@@ -59,4 +59,6 @@ Sha256 = Annotated[str, StringConstraints(pattern=r"^[0-9a-f]{64}$")]
 RecordHex = Annotated[str, StringConstraints(pattern=r"^[0-9A-Fa-f]{16}$")]
 Revision = Annotated[int, Field(ge=0, le=MAX_INT32)]
 Uint32 = Annotated[int, Field(ge=0, le=MAX_UINT32)]
+# Seconds since 1970, by a clock that may be wrong in either direction.
+ClockSeconds = Annotated[int, Field(ge=-(2**40), le=2**40)]
 Cursor = Annotated[str, constrain_text(100)]

@@ -17,6 +17,7 @@ from coldtrail_server.enums import (
 from coldtrail_server.schemas.base import (
     MAX_INT32,
     ApiModel,
+    ClockSeconds,
     LongText,
     MacAddress,
     RecordHex,
@@ -77,6 +78,23 @@ class Excursion(ApiModel):
     is_boundary: bool
 
 
+class ExcursionTotal(ApiModel):
+    count: Uint32
+    duration_sec: Annotated[float, Field(ge=0)]
+
+
+class QuantityExcursionTotals(ApiModel):
+    low: ExcursionTotal
+    high: ExcursionTotal
+
+
+class ExcursionTotals(ApiModel):
+    """Covers all excursions, also those that `longestExcursions` leaves out."""
+
+    temperature: QuantityExcursionTotals
+    humidity: QuantityExcursionTotals
+
+
 class SessionRecord(ApiModel):
     id: UUID
     revision: Revision
@@ -97,9 +115,12 @@ class SessionRecord(ApiModel):
     limit_status: LimitStatus | None
     warnings: Annotated[list[SessionWarning], Field(max_length=len(SessionWarning))]
     excursion_count: Uint32
+    excursion_totals: ExcursionTotals | None = None
     longest_excursions: Annotated[list[Excursion], Field(max_length=MAX_EXCURSION_COUNT)]
     first_record_hex: RecordHex | None
     last_record_time_sec: Uint32 | None
+    logger_clock_sec: ClockSeconds | None = None
+    phone_clock_sec: ClockSeconds | None = None
     csv_sha256: Sha256 | None
     pdf_sha256: Sha256 | None
     error: LongText | None
