@@ -1,9 +1,9 @@
 import { useCallback } from 'react';
 
+import { findResumableSession } from '@/src/features/sessions/services/resumeSession';
 import type { LoggerRow } from '@/src/services/db/schema/loggers';
 import { useDatabaseQuery } from '@/src/shared/hooks/useDatabaseQuery';
 import { usePagedQuery } from '@/src/shared/hooks/usePagedQuery';
-import { findResumableSession } from '@/src/features/sessions/services/resumeSession';
 
 import { countActiveLoggers, listActiveLoggers } from '../services/loggerRows';
 

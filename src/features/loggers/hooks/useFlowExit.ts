@@ -1,12 +1,15 @@
 import { useIsFocused, usePreventRemove } from 'expo-router';
-import { useEffect, useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 
 import { goBack } from '@/src/shared/navigation/goBack';
 
 interface FlowExitOptions {
   hasInput: boolean;
-  /** Null where Back leaves the flow: on its first step and while the logger is being changed. */
+  isComplete: boolean;
+  /** Null where Back leaves the flow: on its first step and while the logger is connected. */
   goToPreviousStep: (() => void) | null;
+  /** Navigates away once `isComplete` is set. */
+  onComplete: () => void;
 }
 
 export interface FlowExit {
@@ -15,39 +18,37 @@ export interface FlowExit {
   handleBack: () => void;
   /** Asks first if anything would be lost. */
   requestExit: () => void;
+  confirmExit: () => void;
   cancelExit: () => void;
-  /** Leaves without asking, through `navigate`. */
-  exitFlow: (navigate?: () => void) => void;
 }
 
-export function useFlowExit({ hasInput, goToPreviousStep }: FlowExitOptions): FlowExit {
+export function useFlowExit({
+  hasInput,
+  isComplete,
+  goToPreviousStep,
+  onComplete,
+}: FlowExitOptions): FlowExit {
   const isFocused = useIsFocused();
-  const [isConfirming, setIsConfirming] = useState(false);
-  const [exit, setExit] = useState<{ navigate: () => void } | null>(null);
+  const [state, setState] = useState<'open' | 'confirming' | 'abandoned'>('open');
+  const isLeaving = isComplete || state === 'abandoned';
 
-  function exitFlow(navigate = goBack): void {
-    setIsConfirming(false);
-    setExit({ navigate });
-  }
-
-  function requestExit(): void {
-    if (hasInput) {
-      setIsConfirming(true);
-    } else {
-      exitFlow();
-    }
-  }
-
+  const requestExit = (): void => setState(hasInput ? 'confirming' : 'abandoned');
   const handleBack = goToPreviousStep ?? requestExit;
-  usePreventRemove(isFocused && hasInput && exit === null, handleBack);
+  usePreventRemove(isFocused && hasInput && !isLeaving, handleBack);
+
   // Navigates after the render that has lifted the prevention.
-  useEffect(() => exit?.navigate(), [exit]);
+  const leaveScreen = useEffectEvent(() => (isComplete ? onComplete() : goBack()));
+  useEffect(() => {
+    if (isLeaving) {
+      leaveScreen();
+    }
+  }, [isLeaving]);
 
   return {
-    isConfirming,
+    isConfirming: state === 'confirming' && !isComplete,
     handleBack,
     requestExit,
-    cancelExit: () => setIsConfirming(false),
-    exitFlow,
+    confirmExit: () => setState('abandoned'),
+    cancelExit: () => setState('open'),
   };
 }

@@ -8,11 +8,11 @@ import type { SearchProgress } from '@/src/services/logger/logger';
 import type { PlatformServices } from '@/src/services/platform/platformServices';
 import { useServices } from '@/src/shared/hooks/useServices';
 
-import { findLastShipmentId } from '../services/knownRegistration';
-import { receiveLogger, type ReceiveRequest } from '../services/receiveLogger';
 import { type FlowExit, useFlowExit } from './useFlowExit';
 import { type LabelSteps, useLabelSteps } from './useLabelSteps';
 import { useLoggerOperation } from './useLoggerOperation';
+import { findLastShipmentId } from '../services/knownRegistration';
+import { receiveLogger, type ReceiveRequest } from '../services/receiveLogger';
 
 type ReceiveParameters = { mac?: string; serial?: string };
 
@@ -36,6 +36,7 @@ export function useReceiveFlow(): ReceiveFlow {
   const [initialLabels] = useState(() => getInitialLabels(services, parameters));
   const steps = useLabelSteps({ kinds: ['logger', 'shipment'], initialLabels });
   const [attempt, setAttempt] = useState<ReceiveAttempt | null>(null);
+  const [receivedLoggerId, setReceivedLoggerId] = useState<string | null>(null);
 
   const openScannerAtStart = useEffectEvent(() => {
     if (initialLabels.logger === undefined) {
@@ -49,7 +50,7 @@ export function useReceiveFlow(): ReceiveFlow {
       signal,
       onSearchProgress: (search) => setAttempt({ request, search }),
     });
-    exit.exitFlow(() => router.replace(`/extract/${id}`));
+    setReceivedLoggerId(id);
   });
 
   function goToPreviousStep(): void {
@@ -61,7 +62,9 @@ export function useReceiveFlow(): ReceiveFlow {
   const canGoBack = steps.stepIndex > 0 && !operation.isPending;
   const exit = useFlowExit({
     hasInput: steps.hasInput,
+    isComplete: receivedLoggerId !== null,
     goToPreviousStep: canGoBack ? goToPreviousStep : null,
+    onComplete: () => router.replace(`/extract/${receivedLoggerId}`),
   });
 
   return {

@@ -6,12 +6,13 @@ import type { LoggerLabel } from '@/src/domain/labels';
 import { type Limits, pickLimits } from '@/src/domain/limits';
 import { showToast } from '@/src/shared/components/showToast';
 import { useServices } from '@/src/shared/hooks/useServices';
+import { goBack } from '@/src/shared/navigation/goBack';
 import { useUiStore } from '@/src/shared/store/useUiStore';
 
-import { findActiveLogger } from '../services/loggerRows';
 import { type FlowExit, useFlowExit } from './useFlowExit';
 import { type LabelSteps, useLabelSteps } from './useLabelSteps';
 import { type Registration, useRegistration } from './useRegistration';
+import { findActiveLogger } from '../services/loggerRows';
 
 export const REGISTER_STEP_INDEXES = { shipment: 0, logger: 1, interval: 2, confirm: 3 };
 
@@ -44,10 +45,7 @@ export function useRegisterFlow(): RegisterFlow {
     canContinue: ({ logger }, kind) =>
       kind === 'shipment' || logger === undefined || !findActiveLogger(services, logger.mac),
   });
-  const registration = useRegistration((shipmentId) => {
-    showToast(t('loggers.register.done', { shipmentId }));
-    exit.exitFlow();
-  });
+  const registration = useRegistration();
 
   function goToStep(stepIndex: number): void {
     registration.resetRegistration();
@@ -57,7 +55,12 @@ export function useRegisterFlow(): RegisterFlow {
   const canGoBack = steps.stepIndex > 0 && !registration.isRunning;
   const exit = useFlowExit({
     hasInput: steps.hasInput,
+    isComplete: registration.isComplete,
     goToPreviousStep: canGoBack ? () => goToStep(steps.stepIndex - 1) : null,
+    onComplete() {
+      showToast(t('loggers.register.done', { shipmentId: steps.labels.shipment?.shipmentId }));
+      goBack();
+    },
   });
 
   return {

@@ -3,10 +3,10 @@ import { useRef, useState } from 'react';
 import type { AppError } from '@/src/domain/errors';
 import { useServices } from '@/src/shared/hooks/useServices';
 
+import { useLoggerOperation } from './useLoggerOperation';
 import { EraseWarningError } from '../services/eraseWarnings';
 import type { RegisterProgress } from '../services/prepareLogger';
 import { registerLogger, type RegisterRequest } from '../services/registerLogger';
-import { useLoggerOperation } from './useLoggerOperation';
 
 export type EraseWarning = Pick<EraseWarningError, 'unsavedReadings' | 'lowBatteryPercent'>;
 
@@ -25,7 +25,7 @@ export interface Registration {
   resetRegistration: () => void;
 }
 
-export function useRegistration(onRegistered: (shipmentId: string) => void): Registration {
+export function useRegistration(): Registration {
   const services = useServices();
   const isEraseConfirmedRef = useRef(false);
   const [progress, setProgress] = useState<RegisterProgress | null>(null);
@@ -38,13 +38,12 @@ export function useRegistration(onRegistered: (shipmentId: string) => void): Reg
   }
 
   const operation = useLoggerOperation(async (request: RegisterRequest, signal) => {
-    const { shipmentId } = await registerLogger(
+    await registerLogger(
       services,
       { ...request, isEraseConfirmed: isEraseConfirmedRef.current },
       { signal, onProgress: handleProgress },
     );
     setIsComplete(true);
-    onRegistered(shipmentId);
   });
 
   function startRegistration(request: RegisterRequest): void {

@@ -1,6 +1,6 @@
+import type { Actor, AuditDetail } from '@/src/domain/auditEvent';
 import { recordAuditEvent } from '@/src/features/audit/services/recordAuditEvent';
 import { requireCurrentUser } from '@/src/features/auth/services/currentUser';
-import type { Actor, AuditDetail } from '@/src/domain/auditEvent';
 import type { LoggerRow } from '@/src/services/db/schema/loggers';
 import { runTransaction } from '@/src/services/db/transactions';
 import type { PlatformServices } from '@/src/services/platform/platformServices';

@@ -14,12 +14,12 @@ import { goBack } from '@/src/shared/navigation/goBack';
 import { SPACING } from '@/src/shared/theme/tokens';
 import { describeError } from '@/src/utils/describeError';
 
+import { CameraProblem } from './CameraProblem';
+import { Viewfinder } from './Viewfinder';
 import { useCameraPermission } from '../hooks/useCameraPermission';
 import { useLabelScan } from '../hooks/useLabelScan';
 import { useTorch } from '../hooks/useTorch';
 import type { ScanRequest } from '../services/scanRequest';
-import { CameraProblem } from './CameraProblem';
-import { Viewfinder } from './Viewfinder';
 
 export function Scanner({ request }: { request: ScanRequest }): ReactElement {
   const { t } = useTranslation();

@@ -12,8 +12,8 @@ import { LoggerSearchStatus } from '@/src/shared/components/LoggerSearchStatus';
 import { Screen } from '@/src/shared/components/Screen';
 import { useBluetoothStatus } from '@/src/shared/hooks/useBluetoothStatus';
 
-import { useSavePassword } from '../../hooks/useSavePassword';
 import { StepTitle } from './StepTitle';
+import { useSavePassword } from '../../hooks/useSavePassword';
 
 interface ConnectionStepProps {
   header: ReactNode;

@@ -44,7 +44,7 @@ export function FlowHeader({ flowName, stepIndex, exit }: FlowHeaderProps): Reac
         message={t(`loggers.${flowName}.leaveMessage`)}
         confirmLabel={t('loggers.leave.confirm')}
         cancelLabel={t('loggers.leave.cancel')}
-        onConfirm={() => exit.exitFlow()}
+        onConfirm={exit.confirmExit}
         onCancel={exit.cancelExit}
       />
     </>

@@ -12,10 +12,10 @@ import { TextField } from '@/src/shared/atoms/TextField';
 import { Screen } from '@/src/shared/components/Screen';
 import { describeError } from '@/src/utils/describeError';
 
-import type { LabelSteps } from '../../hooks/useLabelSteps';
 import { LabelDrawing } from './LabelDrawing';
 import { NearbyLoggersRow } from './NearbyLoggersRow';
 import { StepTitle } from './StepTitle';
+import type { LabelSteps } from '../../hooks/useLabelSteps';
 
 interface LabelStepProps {
   kind: LabelKind;

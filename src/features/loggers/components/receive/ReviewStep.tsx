@@ -10,12 +10,12 @@ import { Screen } from '@/src/shared/components/Screen';
 import { ValueRow } from '@/src/shared/components/ValueRow';
 import { useFormatters } from '@/src/shared/hooks/useFormatters';
 
+import { LimitsChoice } from './LimitsChoice';
 import { useLimitsText } from '../../hooks/useLimitsText';
 import { useListedLogger } from '../../hooks/useListedLogger';
 import { useRegistrationLookup } from '../../hooks/useRegistrationLookup';
 import { LabelSummary } from '../flow/LabelSummary';
 import { StepTitle } from '../flow/StepTitle';
-import { LimitsChoice } from './LimitsChoice';
 
 interface ReviewStepProps {
   header: ReactNode;

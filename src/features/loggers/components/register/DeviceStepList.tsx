@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { AppError } from '@/src/domain/errors';
 import { DEVICE_STEPS } from '@/src/domain/deviceSteps';
+import type { AppError } from '@/src/domain/errors';
 import type { LoggerInfo } from '@/src/services/logger/logger';
 import { type Step, StepList, type StepState } from '@/src/shared/components/StepList';
 import { useFormatters } from '@/src/shared/hooks/useFormatters';

@@ -12,11 +12,11 @@ import { ValueRow } from '@/src/shared/components/ValueRow';
 import { useFormatters } from '@/src/shared/hooks/useFormatters';
 import { useUiStore } from '@/src/shared/store/useUiStore';
 
+import { CapacityCard } from './CapacityCard';
 import { useLimitsText } from '../../hooks/useLimitsText';
 import type { RecordingChoices } from '../../hooks/useRegisterFlow';
 import { LabelSummary } from '../flow/LabelSummary';
 import { StepTitle } from '../flow/StepTitle';
-import { CapacityCard } from './CapacityCard';
 
 interface IntervalStepProps {
   header: ReactNode;
