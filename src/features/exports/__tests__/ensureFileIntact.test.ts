@@ -1,6 +1,7 @@
 import { createNodeServices } from '@/dev/fakes/createNodeServices';
 import { FakeClock } from '@/dev/fakes/FakeClock';
 import { addCompletedSession } from '@/dev/fixtures/completedSession';
+import { discardCorruptChunks } from '@/src/features/sessions/services/chunks';
 import { updateSession } from '@/src/features/sessions/services/sessionRows';
 
 import { finishPendingExports } from '../services/buildSessionFiles';
@@ -58,6 +59,16 @@ test('a damaged file whose readings are damaged too is not opened', async () => 
     code: 'readingsCorrupt',
   });
   expect(services.fileViewer.openedPaths).toEqual([]);
+});
+
+test('a PDF is not rebuilt from fewer readings than it had', async () => {
+  services.files.deleteFile(files.PDF.localPath);
+  services.files.deleteFile(`sessions/${session.id}/chunks/200.bin`);
+  await discardCorruptChunks(services, session.id);
+
+  await expect(ensureFileIntact(services, files.PDF.id)).rejects.toMatchObject({
+    code: 'readingsCorrupt',
+  });
 });
 
 test('the latest session’s files are repaired at start', async () => {

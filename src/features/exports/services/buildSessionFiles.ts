@@ -14,12 +14,12 @@ import { getIsoTime } from '@/src/services/platform/clock';
 import type { PlatformServices } from '@/src/services/platform/platformServices';
 
 import { ensureFileIntact } from './ensureFileIntact';
+import { reportExportError } from './exportErrors';
 import { recordExportEvent } from './exportEvents';
 import { findSessionFile } from './exportFileRows';
 import { runInQueue } from './exportQueue';
 import { type ExportProgressListener, saveMissingFiles } from './exportSteps';
 import { copyOwedFiles } from './publicCopies';
-import { reportExportError } from './exportErrors';
 
 /** A PDF build that kills the app must not do so at every start. */
 const MAX_AUTOMATIC_PDF_BUILD_COUNT = 2;

@@ -1,5 +1,5 @@
 import { encodeReadingsCsv } from '@/src/domain/csv';
-import { toAppError } from '@/src/domain/errors';
+import { AppError, toAppError } from '@/src/domain/errors';
 import { isFileIntact } from '@/src/features/sessions/services/intactExtraction';
 import { getSession } from '@/src/features/sessions/services/sessionRows';
 import { loadTripReadings } from '@/src/features/sessions/services/tripReadings';
@@ -19,6 +19,13 @@ async function saveFileAgain(
   session: SessionRow,
   file: ExportFileRow,
 ): Promise<SavedFile & Pick<ExportFileRow, 'pageCount'>> {
+  // Corrupt chunks may have been dropped since the file was built.
+  const { id, receivedCount, expectedCount, warnings } = session;
+  if (receivedCount !== expectedCount && !warnings.includes('partialTransfer')) {
+    const message = `Session ${id} has ${receivedCount} of the ${expectedCount} records of its files`;
+    throw new AppError('readingsCorrupt', message);
+  }
+
   const readings = await loadTripReadings(services, session);
   if (file.kind === 'CSV') {
     const bytes = encodeReadingsCsv(session.loggerId, readings);

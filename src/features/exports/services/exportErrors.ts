@@ -1,10 +1,11 @@
-import { toAppError } from '@/src/domain/errors';
+import { type ErrorCode, toAppError } from '@/src/domain/errors';
 import type { PlatformServices } from '@/src/services/platform/platformServices';
 
-/** Reports a failure of unattended work, unless it is a condition that the user is shown. */
+/** Faults of the phone's storage, which the user is shown and which are no defect of the app. */
+const STORAGE_ERROR_CODES: ErrorCode[] = ['storageFull', 'fileWriteFailed', 'readingsCorrupt'];
+
 export function reportExportError(services: PlatformServices, error: unknown): void {
-  const { code } = toAppError(error);
-  if (code !== 'storageFull' && code !== 'readingsCorrupt') {
+  if (!STORAGE_ERROR_CODES.includes(toAppError(error).code)) {
     services.crashReporter.reportError(error);
   }
 }

@@ -1,6 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 
-import { hasErrorCode } from '@/src/domain/errors';
+import { AppError, hasErrorCode } from '@/src/domain/errors';
 import { getSession, listSessionsInStates } from '@/src/features/sessions/services/sessionRows';
 import type { ExportFileRow } from '@/src/services/db/schema/exportFiles';
 import { runTransaction } from '@/src/services/db/transactions';
@@ -66,7 +66,9 @@ async function copyFile(
 ): Promise<void> {
   const file = await ensureFileIntact(services, fileId);
   const session = getSession(services, file.sessionId);
-  const fileName = await writeCopy(services, file, session.shipmentId);
+  const fileName = await writeCopy(services, file, session.shipmentId).catch((error: unknown) => {
+    throw new AppError('fileWriteFailed', `Copying ${file.localPath} failed`, { cause: error });
+  });
 
   runTransaction(services, () => {
     updateExportFile(services, fileId, {
