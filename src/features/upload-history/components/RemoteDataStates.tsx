@@ -8,7 +8,7 @@ import { Notice } from '@/src/shared/components/Notice';
 import { useFormatters } from '@/src/shared/hooks/useFormatters';
 import { describeError } from '@/src/utils/describeError';
 
-import type { RemoteData } from '../hooks/useServerBlocker';
+import type { RemoteData } from '../hooks/remoteData';
 
 interface RemoteDataProps {
   remote: RemoteData<unknown>;

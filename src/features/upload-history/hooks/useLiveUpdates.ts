@@ -1,11 +1,11 @@
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useState, useSyncExternalStore } from 'react';
 
+import { useServerBlocker } from '@/src/shared/hooks/useServerBlocker';
 import { useServices } from '@/src/shared/hooks/useServices';
 
 import type { HistoryScope } from '../services/historyCache';
 import { runLiveUpdates } from '../services/liveUpdates';
-import { useServerBlocker } from './useServerBlocker';
 
 /** Keeps a WebSocket open while the screen is visible, and returns whether it is connected. */
 export function useLiveUpdates(scope: HistoryScope): boolean {

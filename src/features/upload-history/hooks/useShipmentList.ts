@@ -1,6 +1,7 @@
 import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 
+import { useServerBlocker } from '@/src/shared/hooks/useServerBlocker';
 import { useServices } from '@/src/shared/hooks/useServices';
 
 import { getHistoryQueryClient, loadFirstPage } from '../services/historyCache';
@@ -10,7 +11,7 @@ import {
   type HistoryFilter,
 } from '../services/historyRequests';
 import type { RemoteFile, Shipment } from '../services/historyTypes';
-import { type RemoteData, useServerBlocker } from './useServerBlocker';
+import type { RemoteData } from './remoteData';
 
 interface ShipmentList extends RemoteData<Shipment[]> {
   unassignedFiles: RemoteFile[];

@@ -9,12 +9,12 @@ import { ProgressBar } from '@/src/shared/atoms/ProgressBar';
 import { ListRow } from '@/src/shared/components/ListRow';
 import { FILE_KIND_ICONS } from '@/src/shared/components/UploadStateIcon';
 import { useFormatters } from '@/src/shared/hooks/useFormatters';
+import type { ServerBlocker } from '@/src/shared/hooks/useServerBlocker';
 import { SPACING } from '@/src/shared/theme/tokens';
 import { describeErrorCode } from '@/src/utils/describeError';
 
 import { useMinutesUntil } from '../hooks/useMinutesUntil';
 import { useUploadPercent } from '../hooks/useUploadPercent';
-import type { QueueBlocker } from '../hooks/useUploadQueue';
 import type { QueuedFile } from '../services/uploadQueue';
 
 function UploadProgress({ name }: { name: string }): ReactElement {
@@ -32,7 +32,7 @@ function UploadProgress({ name }: { name: string }): ReactElement {
 
 interface WaitingStatusProps {
   file: QueuedFile;
-  blocker: QueueBlocker | null;
+  blocker: ServerBlocker | null;
 }
 
 function WaitingStatus({ file, blocker }: WaitingStatusProps): ReactElement {

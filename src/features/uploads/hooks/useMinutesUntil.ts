@@ -10,10 +10,14 @@ export function useMinutesUntil(time: string): number {
   const { clock } = useServices();
   const [nowMs, setNowMs] = useState(() => clock.getTimeMs());
 
-  useEffect(
-    () => clock.setTimer(() => setNowMs(clock.getTimeMs()), UPDATE_INTERVAL_MS),
-    [clock, nowMs],
-  );
+  useEffect(() => {
+    let cancelTimer = clock.setTimer(updateTime, UPDATE_INTERVAL_MS);
+    function updateTime(): void {
+      setNowMs(clock.getTimeMs());
+      cancelTimer = clock.setTimer(updateTime, UPDATE_INTERVAL_MS);
+    }
+    return () => cancelTimer();
+  }, [clock]);
 
   return Math.max(0, Math.ceil((Date.parse(time) - nowMs) / MS_PER_MINUTE));
 }

@@ -1,9 +1,8 @@
-import { isSignInRequired } from '@/src/features/auth/services/currentUser';
 import { useAsyncAction } from '@/src/shared/hooks/useAsyncAction';
 import { useDatabaseQuery } from '@/src/shared/hooks/useDatabaseQuery';
 import { usePagedQuery } from '@/src/shared/hooks/usePagedQuery';
+import { type ServerBlocker, useServerBlocker } from '@/src/shared/hooks/useServerBlocker';
 import { useServices } from '@/src/shared/hooks/useServices';
-import { useUiStore } from '@/src/shared/store/useUiStore';
 
 import { runSync } from '../services/syncWorker';
 import {
@@ -15,25 +14,13 @@ import {
   type UnsentCounts,
 } from '../services/uploadQueue';
 
-/** What keeps every file from being sent. */
-export type QueueBlocker = 'offline' | 'signInRequired';
-
 interface UploadQueue {
   files: QueuedFile[];
   counts: UnsentCounts;
-  blocker: QueueBlocker | null;
+  blocker: ServerBlocker | null;
   loadNextPage: () => void;
   retryFile: (fileId: string) => void;
   retryAll: () => void;
-}
-
-function useQueueBlocker(): QueueBlocker | null {
-  const isOnline = useUiStore((state) => state.isOnline);
-  const isTokenMissing = useDatabaseQuery(isSignInRequired);
-  if (!isOnline) {
-    return 'offline';
-  }
-  return isTokenMissing ? 'signInRequired' : null;
 }
 
 export function useUploadQueue(): UploadQueue {
@@ -50,7 +37,7 @@ export function useUploadQueue(): UploadQueue {
   return {
     files: rows,
     counts: useDatabaseQuery(countUnsent),
-    blocker: useQueueBlocker(),
+    blocker: useServerBlocker(),
     loadNextPage,
     retryFile: (fileId) => retry.run(() => retryUpload(services, fileId)),
     retryAll: () => retry.run(() => retryAllUploads(services)),

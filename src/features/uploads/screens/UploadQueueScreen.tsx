@@ -11,16 +11,17 @@ import { Notice } from '@/src/shared/components/Notice';
 import { Screen } from '@/src/shared/components/Screen';
 import { SignInNotice } from '@/src/shared/components/SyncBanner';
 import { useFormatters } from '@/src/shared/hooks/useFormatters';
+import type { ServerBlocker } from '@/src/shared/hooks/useServerBlocker';
 import { SPACING } from '@/src/shared/theme/tokens';
 
 import { FailedFileRow } from '../components/FailedFileRow';
 import { PendingFileRow } from '../components/PendingFileRow';
-import { type QueueBlocker, useUploadQueue } from '../hooks/useUploadQueue';
+import { useUploadQueue } from '../hooks/useUploadQueue';
 import type { QueuedFile } from '../services/uploadQueue';
 
 const isFailed = (file: QueuedFile): boolean => file.uploadState === 'Failed';
 
-function BlockerNotice({ blocker }: { blocker: QueueBlocker }): ReactElement {
+function BlockerNotice({ blocker }: { blocker: ServerBlocker }): ReactElement {
   const { t } = useTranslation();
   return blocker === 'signInRequired' ? (
     <SignInNotice />

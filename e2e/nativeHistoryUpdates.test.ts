@@ -1,0 +1,48 @@
+import { runInThisContext } from 'node:vm';
+
+import { screen } from '@testing-library/react-native';
+
+import { createNodeServices } from '@/dev/fakes/createNodeServices';
+import { addCompletedSession } from '@/dev/fixtures/completedSession';
+import { renderApp } from '@/dev/testing/renderApp';
+import { signIn } from '@/src/features/auth/services/signIn';
+import { runSync } from '@/src/features/uploads/services/syncWorker';
+import { systemClock } from '@/src/services/platform/clock';
+
+import { startTestServer } from './support/testServer';
+
+const WAIT_OPTIONS = { timeout: 20_000 };
+
+let server;
+
+beforeAll(async () => {
+  // The presets' fetch and WebSocket are stubs.
+  Object.assign(globalThis, runInThisContext('({ fetch, WebSocket })'));
+  server = await startTestServer();
+});
+afterAll(() => server.stop());
+
+async function createPhone(baseUrl, email) {
+  const services = await createNodeServices(systemClock);
+  services.http.connectToServer(baseUrl);
+  await signIn(services, { email, password: 'coldtrail-dev' });
+  return services;
+}
+
+test('Upload History updates when another API process takes the upload', async () => {
+  const otherProcess = await server.startApiProcess();
+  const operator = await createPhone(otherProcess.baseUrl, 'operator@example.com');
+  await addCompletedSession(operator);
+  const supervisor = await createPhone(server.baseUrl, 'supervisor@example.com');
+  // renderRouter installs fake timers, under which real I/O would time out at once.
+  const rendering = renderApp(supervisor, '/upload-history');
+  jest.useRealTimers();
+  await rendering;
+  await screen.findByText('No uploads yet', {}, WAIT_OPTIONS);
+  await screen.findByText('Live', {}, WAIT_OPTIONS);
+
+  await runSync(operator);
+
+  expect(await screen.findByLabelText('PDF: Uploaded', {}, WAIT_OPTIONS)).toBeOnTheScreen();
+  expect(screen.getByText('1 of 1 logger extracted')).toBeOnTheScreen();
+});
