@@ -20,7 +20,10 @@ function createAppConfig(repositoryPath) {
     locales: { de: `${repositoryPath}/assets/locales/de.json` },
     ios: {
       bundleIdentifier: APPLICATION_ID,
-      infoPlist: { CFBundleAllowMixedLocalizations: true },
+      infoPlist: {
+        CFBundleAllowMixedLocalizations: true,
+        NSLocalNetworkUsageDescription: 'Coldtrail uses the local network if your server is on it.',
+      },
     },
     android: {
       package: APPLICATION_ID,
