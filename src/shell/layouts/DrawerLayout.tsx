@@ -1,5 +1,6 @@
 import { Drawer } from 'expo-router/drawer';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 
 import { SPACING } from '@/src/shared/theme/tokens';
@@ -11,6 +12,7 @@ import { DrawerMenu } from '../drawer/DrawerMenu';
 const MAX_DRAWER_WIDTH = 320;
 
 export function DrawerLayout(): ReactElement {
+  const { t } = useTranslation();
   const { colors } = useTheme();
   const { width } = useWindowDimensions();
 
@@ -21,6 +23,7 @@ export function DrawerLayout(): ReactElement {
         headerShown: false,
         drawerType: 'front',
         overlayColor: colors.scrim,
+        overlayAccessibilityLabel: t('shell.closeMenu'),
         drawerStyle: { width: Math.min(MAX_DRAWER_WIDTH, width - SPACING.xxl) },
       }}
     >
