@@ -24,7 +24,7 @@ import { type SavedFile, saveFile } from './saveFile';
 
 const CHART_BUCKET_COUNT = 120;
 
-export interface ExportProgress {
+interface ExportProgress {
   step: 'csv' | 'pdf';
   /** From 0 to 1, within the step. */
   fraction: number;
