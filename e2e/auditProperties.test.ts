@@ -147,7 +147,8 @@ test('random shifts leave no change without its event, and no event lost or doub
   });
   await fc.assert(property, { seed: SEED, numRuns: RUN_COUNT, endOnFailure: true });
 
-  expect(verifyServerChains(server).match(/: valid, \d+ events\n/g)).toHaveLength(RUN_COUNT);
+  const report = await verifyServerChains(server);
+  expect(report.match(/: valid, \d+ events\n/g)).toHaveLength(RUN_COUNT);
 }, 600_000);
 
 test.each(['register', 'receive', 'remove', 'changeSetting'])(

@@ -57,7 +57,7 @@ test('after a shift offline, the server holds exactly the events of the phone', 
     'upload',
   ]);
   expectSameEvents(server, phone.services);
-  expect(verifyServerChains(server)).toContain(
+  expect(await verifyServerChains(server)).toContain(
     `${ensureInstallation(phone.services).id}: valid, ${events.length} events\n`,
   );
   expect((await verifyChain(phone.services)).defect).toBeNull();

@@ -109,7 +109,7 @@ test('the phone and the server name the same event if it was edited before the s
 
   const { installationId, sequence } = (await verifyChain(phone.services)).defect;
   expect(sequence).toBe(4);
-  expect(verifyServerChains(server)).toContain(`${installationId}: BROKEN at event 4`);
+  expect(await verifyServerChains(server)).toContain(`${installationId}: BROKEN at event 4`);
 });
 
 test('deleting the last synced events shows, even if the stored head is changed to match', async () => {

@@ -85,7 +85,7 @@ describe('after the phone is restored from a backup', () => {
     const { id, key } = ensureInstallation(phone.services);
     expect(id).not.toBe(oldInstallation.id);
     expect(key).toBe(oldInstallation.key);
-    expect(verifyServerChains(server)).toContain(`${id}: valid, 2 events\n`);
+    expect(await verifyServerChains(server)).toContain(`${id}: valid, 2 events\n`);
   });
 
   test('the next sync sends nothing again', async () => {

@@ -1,4 +1,4 @@
-import { execFileSync, spawnSync } from 'node:child_process';
+import { execFile, execFileSync } from 'node:child_process';
 import { cpSync, mkdirSync, rmSync } from 'node:fs';
 
 import { listAllEvents } from '@/dev/fixtures/auditTrail';
@@ -40,7 +40,10 @@ export function expectSameEvents(server, services) {
 export function verifyServerChains(server) {
   const env = createServerEnvironment(server.databaseUrl);
   const command = ['-C', 'server', 'run', 'coldtrail', 'verify-chains'];
-  return spawnSync('poetry', command, { env, encoding: 'utf8' }).stdout;
+  // The exit code is 1 if any phone's chain is broken, which another test may intend.
+  return new Promise((resolve) =>
+    execFile('poetry', command, { env }, (_error, output) => resolve(output)),
+  );
 }
 
 /** Backs up the database and the stored files. Returns a function that restores both. */
