@@ -8,7 +8,7 @@ from typing import Annotated
 from uuid import uuid4
 
 import typer
-from sqlalchemy.exc import OperationalError
+from sqlalchemy.exc import OperationalError, ProgrammingError
 from sqlmodel import Session
 
 from coldtrail_server.api.app import create_api
@@ -44,6 +44,9 @@ def open_context() -> Iterator[ServerContext]:
     except OperationalError as error:
         reason = " ".join(str(error.orig).split())
         raise SystemExit(f"Cannot use the database in DATABASE_URL: {reason}") from error
+    except ProgrammingError as error:
+        reason = str(error.orig).splitlines()[0]
+        raise SystemExit(f"{reason}. Has `coldtrail migrate` been run?") from error
     finally:
         context.engine.dispose()
 

@@ -3,7 +3,7 @@ from typer.testing import CliRunner
 
 from coldtrail_server import cli
 from tests.factories import PASSWORD
-from tests.support.databases import count_rows, execute_sql
+from tests.support.databases import count_rows, create_database, execute_sql
 from tests.support.processes import find_free_port, get_environment
 
 OPERATOR = "hamburg.operator@example.com"
@@ -85,6 +85,11 @@ def test_unreachable_database_is_reported_without_password(run_cli):
 
     assert result.output.startswith("Cannot use the database in DATABASE_URL")
     assert "hunter2" not in result.output
+
+
+def test_unmigrated_database_is_reported_with_fix(run_cli):
+    with create_database() as empty_url:
+        assert "coldtrail migrate" in run_cli("users list", DATABASE_URL=empty_url).output
 
 
 def test_verify_chains_reports_valid_chain(run_cli, origin):

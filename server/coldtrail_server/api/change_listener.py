@@ -15,6 +15,8 @@ from coldtrail_server.services import access, changes
 logger = logging.getLogger(__name__)
 
 RECONNECT_DELAY_SECONDS = 1
+# A connection that only listens would not otherwise notice that a firewall has dropped it.
+KEEPALIVE_IDLE_SECONDS = 60
 
 
 @dataclass(eq=False)
@@ -58,7 +60,9 @@ class ChangeListener:
             await asyncio.sleep(RECONNECT_DELAY_SECONDS)
 
     async def _receive_notifications(self) -> None:
-        connection = await psycopg.AsyncConnection.connect(self._database_url, autocommit=True)
+        connection = await psycopg.AsyncConnection.connect(
+            self._database_url, autocommit=True, keepalives_idle=KEEPALIVE_IDLE_SECONDS
+        )
         async with connection:
             await connection.execute(sql.SQL("LISTEN {}").format(sql.Identifier(changes.CHANNEL)))
             # Notifications sent while there was no connection are lost.

@@ -23,7 +23,10 @@ router = create_authenticated_router("uploads")
 
 
 @router.post(
-    "/uploads", max_body_size=MAX_UPLOAD_BYTES, responses=describe_errors(400, 409, 413, 507)
+    "/uploads",
+    max_body_size=MAX_UPLOAD_BYTES,
+    form_limits={"max_files": 1, "max_fields": 10},
+    responses=describe_errors(400, 409, 413, 507),
 )
 async def create_upload(
     form: Annotated[UploadForm, File()], user: CurrentUser, context: Context

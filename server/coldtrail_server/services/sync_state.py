@@ -1,6 +1,6 @@
 """Tells a phone what the server holds for it, so that either can recover from a restore."""
 
-from sqlmodel import Session, col, exists, func, select
+from sqlmodel import Session, col, func, select
 
 from coldtrail_server.enums import FileKind, FileVerification
 from coldtrail_server.models import ExtractionSession, Installation, LoggerRow, SyncedRow, Upload
@@ -49,17 +49,22 @@ def _get_totals(db: Session, table: type[SyncedRow], key_hash: str) -> RecordTot
 
 
 def _list_missing_files(db: Session, key_hash: str, kind: FileKind) -> list[MissingFile]:
-    is_stored = exists().where(
-        col(Upload.session_id) == ExtractionSession.id,
-        col(Upload.kind) == kind,
-        col(Upload.verification) != FileVerification.DAMAGED,
+    # A scalar subquery is one index lookup per session. NOT EXISTS may scan every upload.
+    intact_upload_id = (
+        select(Upload.id)
+        .where(
+            Upload.session_id == ExtractionSession.id,
+            Upload.kind == kind,
+            Upload.verification != FileVerification.DAMAGED,
+        )
+        .scalar_subquery()
     )
     session_ids = db.exec(
         select(ExtractionSession.id)
         .where(
             ExtractionSession.key_hash == key_hash,
             col(ExtractionSession.record)[HASH_FIELD_BY_KIND[kind]].as_string().is_not(None),
-            ~is_stored,
+            intact_upload_id.is_(None),
         )
         .order_by(col(ExtractionSession.received_at).desc())
         .limit(MAX_MISSING_FILES_PER_KIND)

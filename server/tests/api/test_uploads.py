@@ -122,6 +122,13 @@ def test_invalid_upload_gives_422_and_stores_nothing(origin, context, override, 
     assert read_stored_contents(context) == []
 
 
+def test_second_file_in_one_request_gives_400(origin):
+    data = {"sessionId": SESSION_ID, "kind": "CSV"}
+    files = [("file", ("trip.csv", CSV_CONTENT))] * 2
+
+    assert origin.client.post("/uploads", data=data, files=files).status_code == 400
+
+
 def test_body_over_limit_gives_413(origin, context):
     response = post_upload(origin.client, SESSION_ID, content=bytes(MAX_UPLOAD_BYTES + 1))
 
