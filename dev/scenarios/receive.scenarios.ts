@@ -21,6 +21,7 @@ function prepareReceive(registeredShipmentId: string | null): Scenario['prepare'
 }
 
 export const scenarios: Scenario[] = [
+  { name: 'receive-previous-shipment', prepare: prepareReceive('SHP-20377') },
   { name: 'receive-known', prepare: prepareReceive(SHIPMENT_ID), steps: TO_REVIEW_STEP },
   { name: 'receive-unknown', prepare: prepareReceive(null), steps: TO_REVIEW_STEP },
   {

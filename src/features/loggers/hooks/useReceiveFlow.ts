@@ -24,6 +24,8 @@ interface ReceiveAttempt {
 interface ReceiveFlow {
   steps: LabelSteps;
   exit: FlowExit;
+  /** True if Register opened this screen to save readings before an erase. */
+  isBeforeErase: boolean;
   /** Null until the operator confirms. */
   attempt: ReceiveAttempt | null;
   error: AppError | null;
@@ -34,12 +36,13 @@ export function useReceiveFlow(): ReceiveFlow {
   const services = useServices();
   const parameters = useLocalSearchParams<ReceiveParameters>();
   const [initialLabels] = useState(() => getInitialLabels(services, parameters));
+  const isBeforeErase = initialLabels.logger !== undefined;
   const steps = useLabelSteps({ kinds: ['logger', 'shipment'], initialLabels });
   const [attempt, setAttempt] = useState<ReceiveAttempt | null>(null);
   const [receivedLoggerId, setReceivedLoggerId] = useState<string | null>(null);
 
   const openScannerAtStart = useEffectEvent(() => {
-    if (initialLabels.logger === undefined) {
+    if (!isBeforeErase) {
       steps.openScanner();
     }
   });
@@ -70,6 +73,7 @@ export function useReceiveFlow(): ReceiveFlow {
   return {
     steps,
     exit,
+    isBeforeErase,
     attempt,
     error: operation.error,
     startReceive(request) {

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { isLabelPair } from '@/src/domain/labelPair';
+import { Notice } from '@/src/shared/components/Notice';
 import { StepList } from '@/src/shared/components/StepList';
 import { describeError } from '@/src/utils/describeError';
 
@@ -13,12 +14,21 @@ import { useReceiveFlow } from '../hooks/useReceiveFlow';
 
 export function ReceiveScreen(): ReactElement {
   const { t } = useTranslation();
-  const { steps, exit, attempt, error, startReceive } = useReceiveFlow();
+  const { steps, exit, isBeforeErase, attempt, error, startReceive } = useReceiveFlow();
   const { stepIndex, kind, labels } = steps;
   const header = <FlowHeader flowName="receive" stepIndex={stepIndex} exit={exit} />;
 
   if (kind !== undefined || !isLabelPair(labels)) {
-    return <LabelStep key={kind} kind={kind ?? 'logger'} steps={steps} header={header} />;
+    const notice = isBeforeErase && kind === 'shipment' && (
+      <Notice
+        tone="info"
+        title={t('loggers.receive.previousShipmentTitle')}
+        message={t('loggers.receive.previousShipmentMessage')}
+      />
+    );
+    return (
+      <LabelStep key={kind} kind={kind ?? 'logger'} steps={steps} header={header} notice={notice} />
+    );
   }
   if (attempt === null) {
     const rawLabels = { macLabel: labels.logger.rawText, shipmentLabel: labels.shipment.rawText };

@@ -96,6 +96,9 @@ export const loggers: typeof english = {
   },
   receive: {
     title: 'Logger annehmen',
+    previousShipmentTitle: 'Vorherige Sendung angeben',
+    previousShipmentMessage:
+      'Die Messwerte auf diesem Logger gehören zu seinem letzten Transport, nicht zu dem, den Sie gerade registrieren.',
     knownTitle: 'Bereit zum Auslesen',
     unknownTitle: 'Welche Grenzwerte gelten?',
     knownNotice: 'Registrierung gefunden',

@@ -91,6 +91,9 @@ export const loggers = {
   },
   receive: {
     title: 'Receive logger',
+    previousShipmentTitle: 'Enter the previous shipment',
+    previousShipmentMessage:
+      'The readings on this logger belong to its last trip, not to the one you are registering.',
     knownTitle: 'Ready to extract',
     unknownTitle: 'Which limits apply?',
     knownNotice: 'Registration found',

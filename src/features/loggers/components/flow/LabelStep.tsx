@@ -78,7 +78,7 @@ export function LabelStep({ kind, steps, header, notice, footer }: LabelStepProp
           hasText && <IconButton icon="scan-outline" label={scanLabel} onPress={openScanner} />
         }
       />
-      {notice ?? (
+      {notice || (
         <Card style={styles.advice}>
           <LabelDrawing kind={kind} />
           <AppText variant="detail" color="textMuted" align="center">
