@@ -1,3 +1,6 @@
+import { MS_PER_HOUR } from '@/src/domain/units';
+import { sleep } from '@/src/services/platform/clock';
+
 import type { FakeServices } from '@/dev/fakes/createFakeServices';
 import { addBuildingSession, addFailedSession } from '@/dev/fixtures/completedSession';
 import { addDeployedLogger } from '@/dev/fixtures/deployedLogger';
@@ -5,8 +8,6 @@ import { addLoggerRow } from '@/dev/fixtures/loggerRow';
 import { addSignedInUser } from '@/dev/fixtures/signedInUser';
 import type { FakeLoggerSetup } from '@/dev/simulator/FakeLogger';
 import type { LoggerFaults } from '@/dev/simulator/loggerOptions';
-import { MS_PER_HOUR } from '@/src/domain/units';
-import { sleep } from '@/src/services/platform/clock';
 
 import type { Scenario, ScenarioStep } from './scenario';
 

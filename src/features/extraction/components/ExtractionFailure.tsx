@@ -2,6 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { AppError } from '@/src/domain/errors';
+import { type ExtractionProgress, isBuildingFiles } from '@/src/domain/extractionProgress';
 import type { LoggerRow } from '@/src/services/db/schema/loggers';
 import { AppText } from '@/src/shared/atoms/AppText';
 import { Button } from '@/src/shared/atoms/Button';
@@ -12,11 +13,9 @@ import { Notice } from '@/src/shared/components/Notice';
 import { Screen } from '@/src/shared/components/Screen';
 import { describeError } from '@/src/utils/describeError';
 
-import { useFailureActions } from '../hooks/useFailureActions';
-import { type ExtractionProgress, isBuildingFiles } from '../services/extractionProgress';
-
 import { ExtractionSteps } from './ExtractionSteps';
 import { ReadingCount } from './ReadingCount';
+import { useFailureActions } from '../hooks/useFailureActions';
 
 interface ExtractionFailureProps {
   header: ReactElement;
@@ -43,7 +42,7 @@ export function ExtractionFailure({
   const footer = (
     <>
       <Button
-        label={needsPassword ? t('extraction.enterPassword') : retryLabel}
+        label={needsPassword ? t('loggers.password.open') : retryLabel}
         isDisabled={savePartialFiles.isPending}
         onPress={needsPassword ? () => setIsPasswordSheetVisible(true) : onRetry}
       />

@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import type { ExtractionPhase, ExtractionProgress } from '@/src/domain/extractionProgress';
 import { type Step, StepList, type StepState } from '@/src/shared/components/StepList';
 import { useFormatters } from '@/src/shared/hooks/useFormatters';
-
-import type { ExtractionPhase, ExtractionProgress } from '../services/extractionProgress';
 
 const STEP_NAMES = ['connect', 'transfer', 'csv', 'pdf'] as const;
 

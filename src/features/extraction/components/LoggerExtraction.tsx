@@ -2,6 +2,7 @@ import { router, useIsFocused } from 'expo-router';
 import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { isBuildingFiles } from '@/src/domain/extractionProgress';
 import type { LoggerRow } from '@/src/services/db/schema/loggers';
 import { Button } from '@/src/shared/atoms/Button';
 import { BluetoothProblem } from '@/src/shared/components/BluetoothProblem';
@@ -12,13 +13,11 @@ import { useBluetoothStatus } from '@/src/shared/hooks/useBluetoothStatus';
 import { useLeaveGuard } from '@/src/shared/hooks/useLeaveGuard';
 import { goBack } from '@/src/shared/navigation/goBack';
 
-import { useExtraction } from '../hooks/useExtraction';
-import { isBuildingFiles } from '../services/extractionProgress';
-
 import { ExtractionFailure } from './ExtractionFailure';
 import { ExtractionSteps } from './ExtractionSteps';
 import { ProgressCard } from './ProgressCard';
 import { StopTransferSheet } from './StopTransferSheet';
+import { useExtraction } from '../hooks/useExtraction';
 
 export function LoggerExtraction({ logger }: { logger: LoggerRow }): ReactElement {
   const { t } = useTranslation();
@@ -52,7 +51,15 @@ export function LoggerExtraction({ logger }: { logger: LoggerRow }): ReactElemen
     );
   }
   if (error !== null) {
-    return <ExtractionFailure {...{ header, logger, progress, error }} onRetry={retry} />;
+    return (
+      <ExtractionFailure
+        header={header}
+        logger={logger}
+        progress={progress}
+        error={error}
+        onRetry={retry}
+      />
+    );
   }
 
   const cancelButton = (

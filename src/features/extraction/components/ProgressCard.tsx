@@ -2,13 +2,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { estimateRemainingSec, type ExtractionProgress } from '@/src/domain/extractionProgress';
 import { Card } from '@/src/shared/atoms/Card';
 import { StatusChip } from '@/src/shared/atoms/StatusChip';
 import { FigureRow } from '@/src/shared/components/FigureRow';
 import { LoggerSearchStatus } from '@/src/shared/components/LoggerSearchStatus';
 import { useFormatters } from '@/src/shared/hooks/useFormatters';
-
-import { estimateRemainingSec, type ExtractionProgress } from '../services/extractionProgress';
 
 import { ReadingCount } from './ReadingCount';
 

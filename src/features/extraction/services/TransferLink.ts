@@ -1,11 +1,11 @@
 import { type ErrorCode, toAppError } from '@/src/domain/errors';
+import type { ProgressUpdater } from '@/src/domain/extractionProgress';
 import { connectToLogger } from '@/src/features/loggers/services/loggerConnection';
 import type { LoggerRow } from '@/src/services/db/schema/loggers';
 import type { Logger, SearchProgress } from '@/src/services/logger/logger';
 import { throwIfAborted } from '@/src/services/logger/loggerErrors';
 import type { PlatformServices } from '@/src/services/platform/platformServices';
 
-import type { ProgressUpdater } from './extractionProgress';
 import type { TransferWatchdog } from './TransferWatchdog';
 
 const MAX_RETRY_COUNT = 3;

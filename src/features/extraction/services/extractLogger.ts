@@ -1,5 +1,10 @@
 import type { Actor } from '@/src/domain/auditEvent';
 import { hasErrorCode, toAppError } from '@/src/domain/errors';
+import {
+  type ExtractionProgress,
+  INITIAL_PROGRESS,
+  type ProgressUpdater,
+} from '@/src/domain/extractionProgress';
 import { requireCurrentUser } from '@/src/features/auth/services/currentUser';
 import { buildSessionFiles } from '@/src/features/exports/services/buildSessionFiles';
 import { runWithLoggerLock } from '@/src/features/loggers/services/loggerLock';
@@ -12,11 +17,6 @@ import { assertBluetoothReady } from '@/src/services/logger/connectLogger';
 import { throwIfAborted } from '@/src/services/logger/loggerErrors';
 import type { PlatformServices } from '@/src/services/platform/platformServices';
 
-import {
-  type ExtractionProgress,
-  INITIAL_PROGRESS,
-  type ProgressUpdater,
-} from './extractionProgress';
 import {
   cancelSession,
   markSessionFailed,

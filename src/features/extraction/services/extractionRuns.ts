@@ -1,10 +1,14 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { AppError, toAppError } from '@/src/domain/errors';
+import {
+  type ExtractionProgress,
+  INITIAL_PROGRESS,
+  isBuildingFiles,
+} from '@/src/domain/extractionProgress';
 import type { PlatformServices } from '@/src/services/platform/platformServices';
 import { defineRuntimeState } from '@/src/services/runtimeState';
 
-import { type ExtractionProgress, INITIAL_PROGRESS, isBuildingFiles } from './extractionProgress';
 import { extractLogger } from './extractLogger';
 
 export interface ExtractionState {

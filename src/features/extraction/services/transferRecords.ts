@@ -1,4 +1,5 @@
 import { AppError } from '@/src/domain/errors';
+import type { ProgressUpdater } from '@/src/domain/extractionProgress';
 import { MS_PER_SECOND } from '@/src/domain/units';
 import { updateSession } from '@/src/features/sessions/services/sessionRows';
 import type { LoggerRow } from '@/src/services/db/schema/loggers';
@@ -7,7 +8,7 @@ import type { Logger } from '@/src/services/logger/logger';
 import { throwIfAborted } from '@/src/services/logger/loggerErrors';
 import type { PlatformServices } from '@/src/services/platform/platformServices';
 
-import { createRateMeter, type ProgressUpdater } from './extractionProgress';
+import { createRateMeter } from './rateMeter';
 import { RecordCursor } from './RecordCursor';
 import { RecordWriter } from './RecordWriter';
 import { TransferLink } from './TransferLink';

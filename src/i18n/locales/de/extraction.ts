@@ -61,5 +61,4 @@ export const extraction: typeof english = {
     'Diese Messwerte sind auf dem Telefon gespeichert. „Fortsetzen“ macht hier weiter. Ist der Logger verloren, speichern Sie sie als unvollständige CSV- und PDF-Datei.',
   resume: 'Fortsetzen',
   savePartialFiles: 'Teildaten speichern',
-  enterPassword: 'Passwort eingeben',
 };

@@ -58,5 +58,4 @@ export const extraction = {
     'These readings are saved on this phone. Resume continues from here. If the logger is lost, save them as a partial CSV and PDF.',
   resume: 'Resume',
   savePartialFiles: 'Save partial files',
-  enterPassword: 'Enter password',
 };
