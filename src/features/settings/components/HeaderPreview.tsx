@@ -58,7 +58,11 @@ function PageTop({ title, logoUri }: HeaderPreviewProps): ReactElement {
 function Logo({ uri }: { uri: string }): ReactElement {
   const [aspectRatio, setAspectRatio] = useState(1);
   useEffect(() => {
-    Image.getSize(uri, (width, height) => setAspectRatio(width / height));
+    Image.getSize(
+      uri,
+      (width, height) => setAspectRatio(width / height),
+      () => setAspectRatio(1),
+    );
   }, [uri]);
   const size = { width: Math.min(MAX_LOGO_WIDTH, LOGO_HEIGHT * aspectRatio), height: LOGO_HEIGHT };
   return <Image testID="report-logo" source={{ uri }} resizeMode="contain" style={size} />;
