@@ -79,6 +79,15 @@ describe('a memory that changes', () => {
     expect(await readCsv(services, await extract())).toBe(expectedCsv);
   });
 
+  test('a log that ends early fails its session, which keeps every record that was there', async () => {
+    const { services, device, extract } = await createExtractionFixture(1000);
+    await extract({ onProgress: runOnceAtCount(399, () => device.memory.records.splice(950)) });
+    expect(listSessionRows(services)).toMatchObject([
+      { state: 'Failed', error: 'loggerMemoryChanged', receivedCount: 950 },
+      { state: 'Complete', receivedCount: 950 },
+    ]);
+  });
+
   test('a wrap during the transfer loses no record', async () => {
     const setup = { capacity: 1000, wrapRecordCount: 64 };
     const { services, device, extract, expectedCsv } = await createExtractionFixture(1000, setup);

@@ -45,13 +45,10 @@ export class RecordCursor {
         : await this.readPageAfter(logger, this.lastRecord, Math.min(pageSize, remainingCount + 1));
     const records = page.records.slice(0, remainingCount);
 
-    if (page.isLastPage && records.length < remainingCount) {
-      throw createMemoryChangedError(
-        `The log ends ${remainingCount - records.length} records early`,
-      );
-    }
     if (records.length === 0) {
-      throw createMalformedReplyError(`No new record follows index ${this.lastRecordIndex}`);
+      throw page.isLastPage
+        ? createMemoryChangedError(`The log ends ${remainingCount} records early`)
+        : createMalformedReplyError(`No new record follows index ${this.lastRecordIndex}`);
     }
     this.lastRecordIndex += this.lastRecord === undefined ? records.length - 1 : records.length;
     this.lastRecord = records.at(-1);
