@@ -1,37 +1,33 @@
+/* eslint-disable @typescript-eslint/no-require-imports -- Each use says why it loads late. */
 import 'react-native-get-random-values';
 
 import { registerRootComponent } from 'expo';
-import type { ReactElement } from 'react';
-import { create } from 'zustand';
-
-import type { PlatformServices } from '@/src/services/platform/platformServices';
-import { AppRoot } from '@/src/shell/AppRoot';
+import { type ReactElement, use } from 'react';
 
 import type { DevPhone } from './devPhone';
 import { DevPanel } from './panel/DevPanel';
 
-const useDevPhone = create<DevPhone | null>(() => null);
-
-/** Loads only this platform's modules, since the other's fail at import. */
-function createDevPhone(): Promise<DevPhone> {
-  /* eslint-disable @typescript-eslint/no-require-imports -- A static import would load both. */
-  return process.env.EXPO_OS === 'web'
+// Only this platform's modules are loaded, since the other's fail at import.
+const phonePromise: Promise<DevPhone> =
+  process.env.EXPO_OS === 'web'
     ? require('./browser/createBrowserDevPhone').createBrowserDevPhone()
     : require('./createNativeDevPhone').createNativeDevPhone();
-  /* eslint-enable @typescript-eslint/no-require-imports */
-}
 
-async function createServices(): Promise<PlatformServices> {
-  const phone = useDevPhone.getState() ?? (await createDevPhone());
-  useDevPhone.setState(phone);
-  return phone.services;
-}
+const getServices = async (): Promise<DevPhone['services']> => (await phonePromise).services;
+
+// AppRoot shows a failure itself, through `getServices`.
+const panelPromise = phonePromise.then(
+  (phone) => phone.panel,
+  () => null,
+);
 
 function DevRoot(): ReactElement {
-  const panel = useDevPhone((phone) => phone?.panel);
+  const panel = use(panelPromise);
+  // expo-router reads the browser's address when it loads, so a scenario must have set it by now.
+  const { AppRoot }: typeof import('@/src/shell/AppRoot') = require('@/src/shell/AppRoot');
   return (
     <>
-      <AppRoot createServices={createServices} />
+      <AppRoot createServices={getServices} />
       {panel && <DevPanel {...panel} />}
     </>
   );

@@ -20,7 +20,7 @@ const {
 
 function listServerCommands(python: string): { name: string; command: string }[] {
   const moduleByName = {
-    api: `uvicorn preview_app:app --host ${DEV_API_HOST} --port ${DEV_API_PORT} --reload --reload-dir server/coldtrail_server --timeout-graceful-shutdown 2 --log-level warning`,
+    api: `uvicorn preview_app:app --host ${DEV_API_HOST} --port ${DEV_API_PORT} --reload --reload-dir server/coldtrail_server --timeout-keep-alive 75 --timeout-graceful-shutdown 2 --log-level warning`,
     worker: 'celery --quiet -A coldtrail_server.worker worker',
     scheduler: 'coldtrail_server.scheduler',
     mail: `mail_sink --port ${DEV_MAIL_PORT} --output-directory output/mail`,

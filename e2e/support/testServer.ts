@@ -36,7 +36,7 @@ async function waitUntilListening(baseUrl) {
 
 /** Starts the ASGI application `appName` on loopback. `kill` ends it as a crash would. */
 async function startProcess(python, env, appName, port) {
-  const options = ['--port', String(port), '--log-level', 'warning'];
+  const options = ['--port', String(port), '--log-level', 'warning', '--timeout-keep-alive', '75'];
   const child = spawn(python, ['-m', 'uvicorn', appName, ...options], { env, stdio: 'inherit' });
   const exit = once(child, 'exit');
   const baseUrl = `http://127.0.0.1:${port}`;
