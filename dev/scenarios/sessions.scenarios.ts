@@ -100,6 +100,10 @@ export const scenarios: Scenario[] = [
       return '/sessions';
     },
   },
+  {
+    name: 'startup-failure',
+    prepare: () => Promise.reject(new Error('database disk image is malformed')),
+  },
   { name: 'drawer', prepare: addShift, steps: [{ press: 'Open menu' }] },
 
   defineSessionScenario('session-out-of-limits', addWarmTrip),

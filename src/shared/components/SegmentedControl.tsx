@@ -32,7 +32,7 @@ export function SegmentedControl<Value extends string | number>({
             role="radio"
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
-            style={styles.target}
+            style={[styles.target, options.length === 2 && styles.half]}
           >
             <View style={[styles.segment, isSelected && styles.selected]}>
               <AppText
@@ -60,6 +60,8 @@ const useStyles = createStylesHook((colors) => ({
     backgroundColor: colors.inset,
   },
   target: { flexGrow: 1, maxWidth: '100%', minHeight: TARGET_SIZE.regular, padding: SEGMENT_INSET },
+  // Three or more segments share the width by the length of their labels instead.
+  half: { minWidth: '50%' },
   segment: {
     flexGrow: 1,
     justifyContent: 'center',

@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import {
   addBuildingSession,
@@ -11,6 +11,7 @@ import {
   listSessionFiles,
   updateUploadState,
 } from '@/src/features/exports/services/exportFileRows';
+import { markLoggerExtracted } from '@/src/features/loggers/services/loggerRows';
 import { removeLogger } from '@/src/features/loggers/services/removeLogger';
 
 let services;
@@ -169,7 +170,7 @@ describe('a failed session', () => {
   test('says how many readings are kept, and offers Resume', async () => {
     await showSession(addFailedSession(services, PARTIAL_TRIP));
 
-    expect(screen.getByText('4 of 10 readings are saved on this phone')).toBeOnTheScreen();
+    expect(screen.getByText('Readings saved on this phone').parent).toHaveTextContent(/4 of 10$/);
     expect(screen.getByRole('button', { name: 'Resume' })).toBeOnTheScreen();
   });
 
@@ -197,6 +198,18 @@ test('a cancelled session says that the logger kept its readings', async () => {
   await showSession(addFailedSession(services, { readingCount: 10, receivedCount: 0, session }));
 
   expect(screen.getByText(/Nothing was erased from the logger/)).toBeOnTheScreen();
+});
+
+test('a cancelled session offers no new extraction once a later one completed', async () => {
+  const session = await runUntilSettled(
+    addFailedSession(services, { receivedCount: 0, session: { state: 'Cancelled', error: null } }),
+  );
+  await renderApp(services, `/session/${session.id}`);
+  expect(screen.getByRole('button', { name: 'Extract again' })).toBeOnTheScreen();
+
+  await act(() => markLoggerExtracted(services, session.loggerId, '2027-01-11T09:00:00.000Z'));
+
+  expect(screen.queryByRole('button', { name: 'Extract again' })).toBeNull();
 });
 
 test('a session that was left in Building completes by itself', async () => {

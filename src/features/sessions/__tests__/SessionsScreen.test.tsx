@@ -40,7 +40,7 @@ test('a row shows the reading count, the temperature range and the upload states
   await addSession('SHP-1', { temperaturesC: [3.5, 5, 6.2] });
   await renderApp(services, '/sessions');
 
-  expect(screen.getByText('D6:A6 · 3 readings')).toBeOnTheScreen();
+  expect(screen.getByText('…D6:A6 · 3 readings')).toBeOnTheScreen();
   expect(screen.getByText('3.5 to 6.2 °C')).toBeOnTheScreen();
   expect(screen.getByLabelText('CSV: Waiting')).toBeOnTheScreen();
   expect(screen.getByLabelText('PDF: Waiting')).toBeOnTheScreen();

@@ -1,4 +1,4 @@
-import { type ComponentRef, Fragment, type ReactElement, useRef } from 'react';
+import { type ComponentRef, type ReactElement, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type LayoutChangeEvent, ScrollView, View } from 'react-native';
 
@@ -13,8 +13,8 @@ import { SPACING } from '@/src/shared/theme/tokens';
 import { ReadingsTableHeader, ReadingsTableRow } from './ReadingsTableRow';
 import type { ReadingRow } from '../services/tripReadings';
 
-/** Leaves about two readings visible above the one that was jumped to. */
-const SCROLL_MARGIN = 80;
+/** Leaves the date heading and two readings visible above the one that was jumped to. */
+const SCROLL_MARGIN = 108;
 
 interface ReadingsTableProps {
   session: SessionRow;
@@ -29,35 +29,41 @@ export function ReadingsTable({ session, rows, targetSeq }: ReadingsTableProps):
   const { formatDate, formatZoneName } = useFormatters();
   const scrollViewRef = useRef<ComponentRef<typeof ScrollView>>(null);
 
-  // The zone tells apart the hour that repeats when summer time ends.
-  const headings = rows.map(({ timeSec }) => {
-    const timeMs = timeSec * MS_PER_SECOND;
-    return `${formatDate(timeMs)} · ${formatZoneName(timeMs)}`;
-  });
-
   function scrollToRow({ nativeEvent }: LayoutChangeEvent): void {
     const y = Math.max(nativeEvent.layout.y - SCROLL_MARGIN, 0);
     scrollViewRef.current?.scrollTo({ y, animated: false });
   }
 
+  const lines: ReactElement[] = [];
+  const headingIndices: number[] = [];
+  let previousHeading = '';
+  for (const reading of rows) {
+    const timeMs = reading.timeSec * MS_PER_SECOND;
+    // The zone tells apart the hour that repeats when summer time ends.
+    const heading = `${formatDate(timeMs)} · ${formatZoneName(timeMs)}`;
+    if (heading !== previousHeading) {
+      previousHeading = heading;
+      headingIndices.push(lines.length);
+      lines.push(
+        <View key={`heading ${reading.seq}`} style={styles.heading}>
+          <AppText role="heading" variant="captionStrong" color="textMuted">
+            {heading}
+          </AppText>
+        </View>,
+      );
+    }
+    lines.push(
+      <View key={reading.seq} onLayout={reading.seq === targetSeq ? scrollToRow : undefined}>
+        <ReadingsTableRow reading={reading} session={session} />
+      </View>,
+    );
+  }
+
   return (
     <Card style={styles.card}>
       <ReadingsTableHeader />
-      <ScrollView ref={scrollViewRef} tabIndex={0}>
-        {rows.map((reading, index) => (
-          <Fragment key={reading.seq}>
-            {headings[index] !== headings[index - 1] && (
-              <View style={styles.heading}>
-                <AppText role="heading" variant="captionStrong" color="textMuted">
-                  {headings[index]}
-                </AppText>
-              </View>
-            )}
-            <View onLayout={reading.seq === targetSeq ? scrollToRow : undefined}>
-              <ReadingsTableRow reading={reading} session={session} />
-            </View>
-          </Fragment>
-        ))}
+      <ScrollView ref={scrollViewRef} tabIndex={0} stickyHeaderIndices={headingIndices}>
+        {lines}
         {session.warnings.includes('estimatedTimes') && (
           <AppText variant="caption" color="textMuted" style={styles.footnote}>
             {t('trip.warning.estimatedTimes')}

@@ -21,6 +21,7 @@ export function SessionFiles({ files }: { files: readonly ExportFileRow[] }): Re
 
   return (
     <>
+      <PublicDirectoryNotice />
       <ListGroup title={t('sessions.files.title')} footnote={[...locations].join('\n')}>
         {files.map((file) => (
           <SessionFileRow key={file.id} file={file} />
@@ -37,7 +38,6 @@ export function SessionFiles({ files }: { files: readonly ExportFileRow[] }): Re
           </View>
         )}
       </ListGroup>
-      <PublicDirectoryNotice />
     </>
   );
 }

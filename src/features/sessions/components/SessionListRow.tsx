@@ -50,7 +50,7 @@ export function SessionListRow({ session }: { session: SessionListItem }): React
         </View>
         <View style={styles.line}>
           <AppText variant="detail" color="textMuted">
-            {`${mac.slice(-SHORT_MAC_LENGTH)} · ${readings}`}
+            {`…${mac.slice(-SHORT_MAC_LENGTH)} · ${readings}`}
           </AppText>
           <View style={styles.files}>
             {files.map((file) => (

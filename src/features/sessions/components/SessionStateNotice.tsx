@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import type { ExportFileRow } from '@/src/services/db/schema/exportFiles';
 import type { SessionRow } from '@/src/services/db/schema/sessions';
-import { AppText } from '@/src/shared/atoms/AppText';
 import { Card } from '@/src/shared/atoms/Card';
 import { ProgressBar } from '@/src/shared/atoms/ProgressBar';
+import { FigureRow } from '@/src/shared/components/FigureRow';
 import { Notice } from '@/src/shared/components/Notice';
 import { StepList } from '@/src/shared/components/StepList';
 import { useFormatters } from '@/src/shared/hooks/useFormatters';
@@ -69,13 +69,14 @@ function BuildSteps({ session, files }: SessionStateNoticeProps): ReactElement {
 function TransferProgress({ session }: { session: SessionRow }): ReactElement {
   const { t } = useTranslation();
   const { formatNumber } = useFormatters();
-  const label = t('sessions.keptReadings', {
-    received: formatNumber(session.receivedCount),
-    expected: formatNumber(session.expectedCount),
+  const label = t('sessions.keptReadings');
+  const value = t('sessions.countOfTotal', {
+    number: formatNumber(session.receivedCount),
+    total: formatNumber(session.expectedCount),
   });
   return (
     <Card>
-      <AppText variant="bodyStrong">{label}</AppText>
+      <FigureRow figures={[{ label, value }]} />
       <ProgressBar label={label} fraction={session.receivedCount / session.expectedCount} />
     </Card>
   );

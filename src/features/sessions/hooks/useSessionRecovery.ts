@@ -30,11 +30,15 @@ function findTransferAction(
   if (session.state !== 'Failed' && session.state !== 'Cancelled') {
     return null;
   }
-  if (getLogger(services, session.loggerId).status === 'Removed') {
+  const { status, lastExtractedAt } = getLogger(services, session.loggerId);
+  if (status === 'Removed') {
     return null;
   }
-  const isResumable = findResumableSession(services, session.loggerId)?.id === session.id;
-  return isResumable ? 'resume' : 'extractAgain';
+  if (findResumableSession(services, session.loggerId)?.id === session.id) {
+    return 'resume';
+  }
+  const isSuperseded = lastExtractedAt !== null && lastExtractedAt > session.startedAt;
+  return isSuperseded ? null : 'extractAgain';
 }
 
 function canSavePartialFiles(session: SessionRow, files: readonly ExportFileRow[]): boolean {

@@ -40,7 +40,7 @@ export const sessions: typeof english = {
     building: 'Das geschieht von selbst. Sie können diesen Bildschirm verlassen.',
     cancelled: 'Die unvollständigen Messwerte wurden verworfen. Im Logger wurde nichts gelöscht.',
   },
-  keptReadings: '{{received}} von {{expected}} Messwerten sind auf diesem Telefon gespeichert',
+  keptReadings: 'Auf diesem Telefon gespeicherte Messwerte',
   buildSteps: {
     transfer: 'Messwerte übertragen',
     csv: 'CSV speichern',

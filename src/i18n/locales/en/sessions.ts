@@ -37,7 +37,7 @@ export const sessions = {
     building: 'This finishes by itself. You can leave this screen.',
     cancelled: 'The partial readings were discarded. Nothing was erased from the logger.',
   },
-  keptReadings: '{{received}} of {{expected}} readings are saved on this phone',
+  keptReadings: 'Readings saved on this phone',
   buildSteps: {
     transfer: 'Transfer readings',
     csv: 'Save CSV',
