@@ -80,6 +80,11 @@ export interface AuditEvent {
   detail: string;
 }
 
+/** A date formatter throws on an unreadable time, and a tampered event must still be shown. */
+export function getEventTimeMs({ at }: AuditEvent): number {
+  return Date.parse(at) || 0;
+}
+
 /**
  * Omits each `started` event whose outcome is the very next event of its chain, since that event
  * says the same and more. A start that a crash left without an outcome stays.

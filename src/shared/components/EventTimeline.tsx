@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { type AuditEvent, omitFinishedStarts } from '@/src/domain/auditEvent';
+import { type AuditEvent, getEventTimeMs, omitFinishedStarts } from '@/src/domain/auditEvent';
 import { AppText } from '@/src/shared/atoms/AppText';
 import { Card } from '@/src/shared/atoms/Card';
 import { useFormatters } from '@/src/shared/hooks/useFormatters';
@@ -34,7 +34,7 @@ function TimelineEntry({ event, isLast }: { event: AuditEvent; isLast: boolean }
           </AppText>
         )}
         <AppText variant="caption" color="textMuted">
-          {formatters.formatDateTime(event.at)} · {event.userEmail}
+          {formatters.formatDateTime(getEventTimeMs(event))} · {event.userEmail}
         </AppText>
       </View>
     </View>

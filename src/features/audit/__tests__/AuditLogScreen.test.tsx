@@ -33,8 +33,8 @@ test('shows that the trail is verified and what the server lacks', async () => {
   expect(screen.getAllByLabelText('Not sent yet')).toHaveLength(3);
 });
 
-test('names the first bad event and opens it', async () => {
-  tamperWithEvents(services, `UPDATE audit_events SET mac = NULL WHERE sequence = 7`);
+test('names the first bad event and opens it, even if its time is unreadable', async () => {
+  tamperWithEvents(services, `UPDATE audit_events SET at = 'never' WHERE sequence = 7`);
   await openAuditLog();
 
   expect(await screen.findByText('Trail broken at event 7')).toBeOnTheScreen();

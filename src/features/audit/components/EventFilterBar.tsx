@@ -3,13 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { AUDIT_EVENT_TYPES } from '@/src/domain/auditEvent';
-import { Button } from '@/src/shared/atoms/Button';
 import { FilterChip } from '@/src/shared/atoms/FilterChip';
 import { ChoiceSheet } from '@/src/shared/components/ChoiceSheet';
 import { SearchField } from '@/src/shared/components/SearchField';
-import { RADIUS, SPACING } from '@/src/shared/theme/tokens';
+import { SPACING } from '@/src/shared/theme/tokens';
 
 import type { EventFilter } from '../services/listEvents';
+import { UserFilterButton } from './UserFilterButton';
 
 const ALL_USERS = '';
 
@@ -41,14 +41,7 @@ export function EventFilterBar({
         style={styles.scrollView}
         contentContainerStyle={styles.chips}
       >
-        <Button
-          size="regular"
-          variant={filter.userEmail === null ? 'surface' : 'primary'}
-          icon="person-outline"
-          label={filter.userEmail ?? t('audit.users.all')}
-          onPress={() => setIsChoosingUser(true)}
-          style={styles.userButton}
-        />
+        <UserFilterButton userEmail={filter.userEmail} onPress={() => setIsChoosingUser(true)} />
         {AUDIT_EVENT_TYPES.map((type) => (
           <FilterChip
             key={type}
@@ -77,5 +70,4 @@ const styles = StyleSheet.create({
   // The chips scroll from edge to edge, past the gutter.
   scrollView: { flexGrow: 0, marginHorizontal: -SPACING.lg },
   chips: { gap: SPACING.sm, paddingHorizontal: SPACING.lg },
-  userButton: { borderRadius: RADIUS.pill },
 });

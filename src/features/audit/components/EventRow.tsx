@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { getEventTimeMs } from '@/src/domain/auditEvent';
 import { AppText } from '@/src/shared/atoms/AppText';
 import { Icon } from '@/src/shared/atoms/Icon';
 import { EventIcon } from '@/src/shared/components/EventIcon';
@@ -31,7 +32,7 @@ export function EventRow({ event, onPress }: EventRowProps): ReactElement {
       trailing={
         <View style={styles.trailing}>
           <AppText variant="caption" color="textMuted" isTabular>
-            {formatters.formatTime(event.at)}
+            {formatters.formatTime(getEventTimeMs(event))}
           </AppText>
           <Icon
             name={icon}

@@ -2,6 +2,7 @@ import type { TFunction } from 'i18next';
 
 import { parseDetail, type StoredDetail } from '@/src/domain/auditDetail';
 import { escapeAuditText } from '@/src/domain/auditChain';
+import { getEventTimeMs } from '@/src/domain/auditEvent';
 import { describeSettingChange } from '@/src/utils/describeAuditEvent';
 import type { Formatters } from '@/src/utils/formatters';
 
@@ -71,12 +72,13 @@ export function listEventFacts(
 ): { summary: Fact[]; proof: Fact[] } {
   const detail = parseDetail(event.detail);
   const { formatDate, formatTimeWithSeconds, formatZoneName } = formatters;
-  const time = `${formatDate(event.at)}, ${formatTimeWithSeconds(event.at)}`;
+  const timeMs = getEventTimeMs(event);
+  const time = `${formatDate(timeMs)}, ${formatTimeWithSeconds(timeMs)}`;
 
   return {
     summary: [
       ...toFacts([
-        [t('audit.details.time'), `${time} ${formatZoneName(event.at)}`],
+        [t('audit.details.time'), `${time} ${formatZoneName(timeMs)}`],
         [t('audit.details.user'), event.userEmail],
         [t('audit.details.shipment'), event.shipmentId],
         [t('audit.details.logger'), event.mac],

@@ -1,6 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { getEventTimeMs } from '@/src/domain/auditEvent';
 import { IconButton } from '@/src/shared/atoms/IconButton';
 import { DrawerHeader } from '@/src/shared/components/DrawerHeader';
 import { EmptyState } from '@/src/shared/components/EmptyState';
@@ -55,7 +56,7 @@ export function AuditLogScreen(): ReactElement {
       <GroupedList
         rows={log.events}
         getRowKey={(event) => event.id}
-        getSectionTitle={(event) => formatDay(event.at)}
+        getSectionTitle={(event) => formatDay(getEventTimeMs(event))}
         renderRow={(event) => <EventRow event={event} onPress={setSelectedKey} />}
         onEndReached={log.loadNextPage}
         emptyState={emptyState}

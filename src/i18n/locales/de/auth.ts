@@ -2,7 +2,7 @@ import type { auth as english } from '../en/auth';
 
 export const auth: typeof english = {
   title: 'Coldtrail',
-  introduction: 'Einmal anmelden. Danach funktioniert alles auch ohne Netzwerk.',
+  introduction: 'Einmal anmelden.\nDanach geht es auch ohne Netzwerk.',
   renewalTitle: 'Zum Hochladen erneut anmelden',
   renewalIntroduction:
     'Ihre Arbeit ist auf diesem Telefon gespeichert. Sie wird gesendet, sobald Sie sich mit Netzwerk angemeldet haben.',

@@ -1,6 +1,6 @@
 export const auth = {
   title: 'Coldtrail',
-  introduction: 'Sign in once. After that it works without a network.',
+  introduction: 'Sign in once.\nAfter that it works without a network.',
   renewalTitle: 'Sign in again to upload',
   renewalIntroduction:
     'Your work is saved on this phone. It is sent as soon as you have signed in with a network.',
