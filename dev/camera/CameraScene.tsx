@@ -2,7 +2,7 @@ import { parseMacLabel } from '@/src/domain/labels';
 import { Button } from '@/src/shared/atoms/Button';
 import { SPACING } from '@/src/shared/theme/tokens';
 import { type ReactElement, useState } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { type FakeCamera, LIGHT_LEVELS_EV100 } from '@/dev/fakes/FakeCamera';
@@ -11,8 +11,8 @@ import { BarcodeDrawing } from './BarcodeDrawing';
 
 const PLAIN_SHIPMENT_LABEL = { name: 'SHP-20418', text: 'SHP-20418' };
 const OTHER_SHIPMENT_LABELS = [
-  { name: 'GS1 pallet label', text: ']C100095287654321012346' },
-  { name: 'Invalid label', text: 'PO/12_3' },
+  { name: 'GS1 pallet', text: ']C100095287654321012346' },
+  { name: 'Invalid', text: 'PO/12_3' },
 ];
 
 interface CameraSceneProps {
@@ -44,26 +44,24 @@ export function CameraScene({ camera, loggerLabels, isTorchOn }: CameraSceneProp
         <BarcodeDrawing text={shownText} />
       </View>
       <View style={styles.controls}>
-        <ScrollView horizontal contentContainerStyle={styles.row}>
-          {[PLAIN_SHIPMENT_LABEL, ...loggerChoices, ...OTHER_SHIPMENT_LABELS].map(
-            ({ name, text }) => (
-              <Button
-                key={text}
-                variant="surface"
-                size="regular"
-                label={name}
-                onPress={() => showLabel(text)}
-              />
-            ),
-          )}
-          <Button
-            variant="surface"
-            size="regular"
-            icon={isDark ? 'sunny' : 'moon'}
-            label={isDark ? 'Lights on' : 'Lights off'}
-            onPress={toggleLight}
-          />
-        </ScrollView>
+        {[PLAIN_SHIPMENT_LABEL, ...loggerChoices, ...OTHER_SHIPMENT_LABELS].map(
+          ({ name, text }) => (
+            <Button
+              key={text}
+              variant="surface"
+              size="regular"
+              label={name}
+              onPress={() => showLabel(text)}
+            />
+          ),
+        )}
+        <Button
+          variant="surface"
+          size="regular"
+          icon={isDark ? 'sunny' : 'moon'}
+          label={isDark ? 'Lights on' : 'Lights off'}
+          onPress={toggleLight}
+        />
       </View>
     </>
   );
@@ -78,6 +76,16 @@ const styles = StyleSheet.create({
   },
   dark: { opacity: 0.15 },
   // Above the scanner's dimming layer.
-  controls: { position: 'absolute', left: 0, right: 0, bottom: 0, zIndex: 1 },
-  row: { gap: SPACING.sm, padding: SPACING.sm },
+  controls: {
+    position: 'absolute',
+    zIndex: 1,
+    top: 0,
+    left: 0,
+    right: 0,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    gap: SPACING.sm,
+    padding: SPACING.sm,
+  },
 });

@@ -12,12 +12,12 @@ function createScenario(
 ): Scenario {
   return {
     name: `scanner-${name}`,
-    steps: [{ press: 'Scan shipment label' }, ...steps],
+    steps: [{ press: 'Register logger' }, { press: 'Scan shipment label' }, ...steps],
     async prepare(services) {
       await addSignedInUser(services);
       services.camera = createPreviewCamera(() => [LOGGER_LABEL]);
       setUp?.(services.camera);
-      return '/register';
+      return '/';
     },
   };
 }

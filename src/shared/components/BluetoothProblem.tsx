@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import type { BluetoothStatus } from '@/src/services/platform/bluetoothAccess';
 import { Button } from '@/src/shared/atoms/Button';
@@ -58,8 +59,11 @@ export function BluetoothProblem({ status }: { status: ProblemStatus }): ReactEl
           variant={index === 0 ? 'primary' : 'plain'}
           label={t(`loggers.bluetooth.actions.${action}`)}
           onPress={() => run(action)}
+          style={styles.action}
         />
       ))}
     </EmptyState>
   );
 }
+
+const styles = StyleSheet.create({ action: { alignSelf: 'stretch' } });

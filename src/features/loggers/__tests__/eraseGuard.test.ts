@@ -1,8 +1,8 @@
 import { LOGGER_MAC } from '@/dev/fixtures/loggerRow';
 import { extractLogger } from '@/src/features/extraction/services/extractLogger';
 
-import { saveRemoteLoggers } from '../services/remoteLoggers';
 import { createPhoneWithLogger, listEvents } from './testSetup';
+import { saveRemoteLoggers } from '../services/remoteLoggers';
 
 const READINGS_PER_HOUR = 12;
 

@@ -1,5 +1,6 @@
 import { addLoggerRow, LOGGER_MAC } from '@/dev/fixtures/loggerRow';
 
+import { createPhoneWithLogger, listEvents } from './testSetup';
 import { runWithLoggerLock } from '../services/loggerLock';
 import {
   getLogger,
@@ -9,7 +10,6 @@ import {
   markLoggerSynced,
 } from '../services/loggerRows';
 import { removeLogger } from '../services/removeLogger';
-import { createPhoneWithLogger, listEvents } from './testSetup';
 
 const EXTRACTED_AT = '2026-01-02T00:00:00.000Z';
 

@@ -2,11 +2,11 @@ import { addLoggerRow, LOGGER_LABEL, LOGGER_MAC, SHIPMENT_ID } from '@/dev/fixtu
 import { addRemoteRegistration } from '@/dev/fixtures/remoteRegistration';
 import { LIMIT_PRESETS } from '@/src/domain/limits';
 
+import { createPhoneWithLogger, listLoggerRows, summarizeEvents } from './testSetup';
 import { lookUpRegistration } from '../services/knownRegistration';
 import { findActiveLogger } from '../services/loggerRows';
 import { receiveLogger, type ReceiveRequest } from '../services/receiveLogger';
 import { removeLogger } from '../services/removeLogger';
-import { createPhoneWithLogger, listLoggerRows, summarizeEvents } from './testSetup';
 
 const { chilled, frozen } = LIMIT_PRESETS;
 

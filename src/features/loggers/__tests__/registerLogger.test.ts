@@ -1,9 +1,9 @@
 import { addLoggerRow, LOGGER_LABEL, LOGGER_MAC } from '@/dev/fixtures/loggerRow';
 import { LIMIT_PRESETS } from '@/src/domain/limits';
 
+import { createPhoneWithLogger, listEvents, listLoggerRows, summarizeEvents } from './testSetup';
 import { saveLoggerPassword } from '../services/loggerConnection';
 import { findActiveLogger, getLogger } from '../services/loggerRows';
-import { createPhoneWithLogger, listEvents, listLoggerRows, summarizeEvents } from './testSetup';
 
 describe('a successful registration', () => {
   test('saves the logger as Deployed', async () => {

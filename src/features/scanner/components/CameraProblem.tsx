@@ -35,21 +35,27 @@ export function CameraProblem({
         message={t(`scanner.problems.${kind}.message`)}
       >
         {(kind === 'undetermined' || kind === 'denied') && (
-          <Button label={t('scanner.allow')} onPress={onRequestPermission} />
+          <Button label={t('scanner.allow')} onPress={onRequestPermission} style={styles.action} />
         )}
         {isRefused && (
           <Button
             variant={kind === 'blocked' ? 'primary' : 'plain'}
             label={t('common.openSettings')}
             onPress={openSettings.run}
+            style={styles.action}
           />
         )}
         {kind === 'unavailable' && (
-          <Button icon="refresh" label={t('common.retry')} onPress={onRetry} />
+          <Button
+            icon="refresh"
+            label={t('common.retry')}
+            onPress={onRetry}
+            style={styles.action}
+          />
         )}
       </EmptyState>
     </ScrollView>
   );
 }
 
-const styles = StyleSheet.create({ content: { flexGrow: 1 } });
+const styles = StyleSheet.create({ content: { flexGrow: 1 }, action: { alignSelf: 'stretch' } });

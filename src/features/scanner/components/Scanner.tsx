@@ -75,14 +75,14 @@ export function Scanner({ request }: { request: ScanRequest }): ReactElement {
   }
 
   return (
-    <Screen isScrollable={false} footer={footer}>
+    <Screen isScrollable={false} header={header} footer={footer}>
       <camera.Preview
         isTorchOn={torch.isOn}
         onScan={handleScan}
         onReady={torch.setLightMeter}
         onUnavailable={() => setIsUnavailable(true)}
       />
-      <Viewfinder kind={kind} header={header}>
+      <Viewfinder kind={kind}>
         {error !== null && <Notice tone="alarm" title={describeError(t, error)} />}
         <View aria-live="polite" style={styles.chips}>
           {acceptedValue !== null && (

@@ -10,43 +10,44 @@ const FRAME_SIZES = {
   shipment: { width: 320, height: 200 },
   logger: { width: 220, height: 220 },
 };
+/** In dp, reserved on both sides of the frame. Taller messages push the frame up. */
+const MESSAGE_HEIGHT = 140;
 
 interface ViewfinderProps {
   kind: LabelKind;
-  /** Shown above the frame. */
-  header: ReactNode;
   /** Shown below the frame. */
   children: ReactNode;
 }
 
 /** Lies over the camera preview and dims everything outside a frame at its centre. */
-export function Viewfinder({ kind, header, children }: ViewfinderProps): ReactElement {
+export function Viewfinder({ kind, children }: ViewfinderProps): ReactElement {
   const styles = useStyles();
   return (
     <View style={styles.overlay}>
-      <View style={[styles.margin, styles.topMargin]}>{header}</View>
-      <View style={styles.frameRow}>
-        <View style={[styles.frame, FRAME_SIZES[kind]]} />
-      </View>
-      <View style={styles.margin}>
-        <View style={styles.messages}>{children}</View>
-      </View>
+      <View style={styles.spacer} />
+      <View style={[styles.frame, FRAME_SIZES[kind]]} />
+      <View style={styles.messages}>{children}</View>
     </View>
   );
 }
 
 const useStyles = createStylesHook((colors) => ({
-  overlay: { flex: 1, overflow: 'hidden', pointerEvents: 'box-none' },
-  margin: { flex: 1, pointerEvents: 'box-none' },
-  // Keeps the header above the frame's shadow.
-  topMargin: { zIndex: 1 },
-  frameRow: { alignItems: 'center', paddingHorizontal: SPACING.xl, pointerEvents: 'none' },
+  overlay: {
+    flex: 1,
+    justifyContent: 'center',
+    paddingHorizontal: SPACING.lg,
+    overflow: 'hidden',
+    pointerEvents: 'none',
+  },
+  spacer: { flexShrink: 1, height: MESSAGE_HEIGHT },
   frame: {
+    alignSelf: 'center',
+    flexShrink: 1,
     maxWidth: '100%',
     borderRadius: RADIUS.sheet,
     borderWidth: 3,
     borderColor: colors.ink,
     boxShadow: `0 0 0 1000px ${colors.scrim}`,
   },
-  messages: { gap: SPACING.sm, padding: SPACING.lg, pointerEvents: 'none' },
+  messages: { gap: SPACING.sm, minHeight: MESSAGE_HEIGHT, paddingVertical: SPACING.lg },
 }));

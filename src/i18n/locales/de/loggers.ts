@@ -56,7 +56,7 @@ export const loggers: typeof english = {
     capacityLabel: 'Der Speicher reicht etwa',
     capacityDays: '{{days}} Tage',
     capacityDetail: '{{recordCount}} Messwerte · voll am {{date}}',
-    confirmTitle: 'Bereit zum Einrichten',
+    confirmTitle: 'Prüfen und bestätigen',
     eraseTitle: 'Der Logger wird gelöscht',
     eraseMessage:
       'Speicher und Einstellungen werden zurückgesetzt. Enthält er ungesicherte Messwerte, werden Sie vorher gefragt.',
@@ -88,7 +88,7 @@ export const loggers: typeof english = {
     lowBatteryTitle: 'Batterie schwach: {{percent}}',
     lowBatteryMessage:
       'Der Logger könnte unterwegs ausfallen. Wechseln Sie die Batterie oder nehmen Sie einen anderen Logger.',
-    unchanged: 'Auf {{mac}} wurde noch nichts gelöscht.',
+    unchanged: 'Bisher wurde nichts gelöscht.',
     extractFirst: 'Zuerst auslesen',
     eraseAnyway: 'Trotzdem löschen',
     useOtherLogger: 'Anderen Logger nehmen',

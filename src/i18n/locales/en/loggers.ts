@@ -52,7 +52,7 @@ export const loggers = {
     capacityLabel: 'Memory lasts about',
     capacityDays: '{{days}} days',
     capacityDetail: '{{recordCount}} readings · full on {{date}}',
-    confirmTitle: 'Ready to prepare the logger',
+    confirmTitle: 'Check and confirm',
     eraseTitle: 'This erases the logger',
     eraseMessage:
       'Its memory and settings are reset. If it holds readings that nobody has saved, you are asked first.',
@@ -83,7 +83,7 @@ export const loggers = {
     lowBatteryTitle: 'Low battery: {{percent}}',
     lowBatteryMessage:
       'The logger may stop recording on the way. Change the battery or use a different logger.',
-    unchanged: 'Nothing on {{mac}} has been erased yet.',
+    unchanged: 'Nothing has been erased yet.',
     extractFirst: 'Extract first',
     eraseAnyway: 'Erase anyway',
     useOtherLogger: 'Use a different logger',

@@ -67,11 +67,17 @@ export function ConnectionStep({
       </Screen>
     );
   }
+
+  const footer = (
+    <>
+      {error === null && search !== undefined && <LoggerSearchStatus progress={search} />}
+      {renderAction()}
+    </>
+  );
   return (
-    <Screen header={header} footer={renderAction()}>
+    <Screen header={header} footer={footer}>
       <StepTitle title={title} subtitle={`${shipment.shipmentId} · ${logger.mac}`} />
       {children}
-      {error === null && search !== undefined && <LoggerSearchStatus progress={search} />}
       {error?.code === 'loggerNotFound' && <LoggerNotFoundAdvice />}
       <LoggerPasswordSheet
         isVisible={isAskingPassword}

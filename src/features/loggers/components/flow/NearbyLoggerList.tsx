@@ -40,9 +40,10 @@ export function NearbyLoggerList({
                   ? undefined
                   : t('loggers.nearby.serial', { serial: logger.serial })
               }
-              trailing={<SignalStrength rssiDbm={logger.rssiDbm} />}
               onPress={() => selectLogger(logger)}
-            />
+            >
+              <SignalStrength rssiDbm={logger.rssiDbm} />
+            </ListRow>
           ))}
         </ListGroup>
       )}

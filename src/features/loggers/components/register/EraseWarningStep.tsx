@@ -13,6 +13,7 @@ import { useFormatters } from '@/src/shared/hooks/useFormatters';
 
 import type { EraseWarning } from '../../hooks/useRegistration';
 import type { UnsavedReadings } from '../../services/eraseGuard';
+import { LabelSummary } from '../flow/LabelSummary';
 import { StepTitle } from '../flow/StepTitle';
 
 interface EraseWarningStepProps {
@@ -66,7 +67,7 @@ export function EraseWarningStep({
     <Screen header={header} footer={footer}>
       <StepTitle
         title={t('loggers.eraseWarning.title')}
-        subtitle={t('loggers.eraseWarning.unchanged', { mac: labels.logger.mac })}
+        subtitle={t('loggers.eraseWarning.unchanged')}
       />
       {unsavedReadings !== null && <UnsavedReadingsSummary {...unsavedReadings} />}
       {lowBatteryPercent !== null && (
@@ -79,6 +80,7 @@ export function EraseWarningStep({
           message={t('loggers.eraseWarning.lowBatteryMessage')}
         />
       )}
+      <LabelSummary labels={labels} />
     </Screen>
   );
 }
