@@ -6,6 +6,7 @@ import { createNodeServices } from '@/dev/fakes/createNodeServices';
 import { addCompletedSession } from '@/dev/fixtures/completedSession';
 import { renderApp } from '@/dev/testing/renderApp';
 import { signIn } from '@/src/features/auth/services/signIn';
+import { getHistoryQueryClient } from '@/src/features/upload-history/services/historyCache';
 import { runSync } from '@/src/features/uploads/services/syncWorker';
 import { systemClock } from '@/src/services/platform/clock';
 
@@ -14,13 +15,18 @@ import { startTestServer } from './support/testServer';
 const WAIT_OPTIONS = { timeout: 20_000 };
 
 let server;
+let supervisor;
 
 beforeAll(async () => {
   // The presets' fetch and WebSocket are stubs.
   Object.assign(globalThis, runInThisContext('({ fetch, WebSocket })'));
   server = await startTestServer();
 });
-afterAll(() => server.stop());
+afterAll(async () => {
+  // Cancels the cache's expiry timers, which would keep Jest alive.
+  getHistoryQueryClient(supervisor).clear();
+  await server.stop();
+});
 
 async function createPhone(baseUrl, email) {
   const services = await createNodeServices(systemClock);
@@ -33,7 +39,7 @@ test('Upload History updates when another API process takes the upload', async (
   const otherProcess = await server.startApiProcess();
   const operator = await createPhone(otherProcess.baseUrl, 'operator@example.com');
   await addCompletedSession(operator);
-  const supervisor = await createPhone(server.baseUrl, 'supervisor@example.com');
+  supervisor = await createPhone(server.baseUrl, 'supervisor@example.com');
   // renderRouter installs fake timers, under which real I/O would time out at once.
   const rendering = renderApp(supervisor, '/upload-history');
   jest.useRealTimers();

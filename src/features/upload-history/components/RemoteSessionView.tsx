@@ -22,6 +22,7 @@ export function RemoteSessionView({ session }: { session: RemoteSessionDetail })
   const { t } = useTranslation();
   const { formatNumber } = useFormatters();
   const { record, registration, extractedBy, stats, receivedCount } = session;
+  const { excursionTotals = null, loggerClockSec = null, phoneClockSec = null } = record;
   const readingsText = t('sessions.readingCount', {
     count: receivedCount,
     number: formatNumber(receivedCount),
@@ -29,7 +30,7 @@ export function RemoteSessionView({ session }: { session: RemoteSessionDetail })
 
   return (
     <>
-      <TripVerdict session={record} />
+      <TripVerdict session={{ ...record, excursionTotals, loggerClockSec, phoneClockSec }} />
       <ServerFindings session={session} />
       {stats !== null && receivedCount > 0 && (
         <>
@@ -55,7 +56,7 @@ export function RemoteSessionView({ session }: { session: RemoteSessionDetail })
       </ListGroup>
       <ExcursionList
         longestExcursions={record.longestExcursions}
-        excursionTotals={record.excursionTotals}
+        excursionTotals={excursionTotals}
       />
       <TripDetails
         session={{

@@ -56,7 +56,7 @@ test('Sentry collects no breadcrumbs and no default personal data', () => {
 
 test.each([
   ['a token', 'Bad header Bearer eyJhbGci.eyJzdWIi.sig-_x', 'Bad header Bearer [?]'],
-  ['an e-mail address', 'No user maria@example.com found', 'No user [?] found'],
+  ['an e-mail address', 'No user operator@example.com found', 'No user [?] found'],
   ['a reading', 'Value 11.61 is invalid', 'Value [?].[?] is invalid'],
   ['query parameters', 'Failed query: insert\nparams: secret,\nmore', 'Failed query: insert\n[?]'],
 ])('%s is removed from an error message', (_, text, expectedText) => {
@@ -71,7 +71,7 @@ test('an event keeps its stack trace and loses its user, request and extra data'
 
   const event = getSentEvent({
     exception,
-    user: { email: 'maria@example.com' },
+    user: { email: 'operator@example.com' },
     request: { headers: { Authorization: 'Bearer secret' } },
     extra: { __serialized__: { tempC: 4.5 } },
   });
