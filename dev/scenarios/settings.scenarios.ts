@@ -22,7 +22,7 @@ export const scenarios: Scenario[] = [
     steps: [
       { press: 'Choose logo' },
       { waitFor: 'Change logo' },
-      { fill: 'Report title', value: 'Nordfrost Pharma Logistik: transport record' },
+      { fill: 'Report title', value: 'Pharmaceutical transport record, northern depot' },
     ],
   },
   {

@@ -1,3 +1,5 @@
+import type { PDFPage } from '@cantoo/pdf-lib';
+
 import type { Range, TimeLabel } from '../chartAxes';
 import type { ChartSeries } from '../chartSeries';
 import type { Limits } from '../limits';
@@ -72,8 +74,8 @@ export interface ReportContent {
   producer: string;
   shipmentLabel: string;
   shipmentId: string;
-  /** The output of `convertLogoToPdf`. Null selects the Coldtrail mark. */
-  logoPdf: Uint8Array | null;
+  /** Null selects the Coldtrail mark. */
+  logo: PDFPage | null;
   formatPageNumber: (pageNumber: number, pageCount: number) => string;
   summary: SummaryContent;
   dataTable: DataTableContent;

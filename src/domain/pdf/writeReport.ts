@@ -4,7 +4,6 @@ import { zlibSync } from 'fflate';
 
 import { memoize } from '../memoize';
 import { drawTableGrid, drawTableRows, ROWS_PER_PAGE } from './dataTable';
-import { embedLogo } from './logo';
 import { PageCanvas } from './PageCanvas';
 import { drawFrame, drawPageNumber } from './pageFrame';
 import { PAGE_HEIGHT, PAGE_WIDTH } from './pageStyle';
@@ -44,7 +43,7 @@ export async function writeReport(
     tableBold: document.embedStandardFont(StandardFonts.HelveticaBold),
   };
   await yieldIfDue();
-  const logo = content.logoPdf && (await embedLogo(document, content.logoPdf));
+  const logo = content.logo && (await document.embedPage(content.logo));
   setInheritedPageEntries(document, { ...fonts, ...tableFonts }, logo?.ref);
 
   const readingCount = content.dataTable.readings.timesSec.length;

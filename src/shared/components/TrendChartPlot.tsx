@@ -9,8 +9,8 @@ import type { ChartSeries } from '@/src/domain/chartSeries';
 import type { Quantity } from '@/src/domain/tripSummary';
 import { useTheme } from '@/src/shared/theme/useTheme';
 
-/** `LineChart` draws its maximum this far below the top of its SVG, which starts 1 dp too high. */
-const LINE_CHART_PADDING = 10;
+/** Where `LineChart` draws `maxValue`: in its SVG, and relative to the top of its view. */
+const MAX_VALUE_Y = { inSvg: 10, inView: -1 };
 const LINE_WIDTH = 2;
 
 interface TrendChartPlotProps {
@@ -52,8 +52,8 @@ export const TrendChartPlot = memo(function TrendChartPlot({
       gradientUnits="userSpaceOnUse"
       x1={0}
       x2={0}
-      y1={LINE_CHART_PADDING}
-      y2={LINE_CHART_PADDING + height}
+      y1={MAX_VALUE_Y.inSvg}
+      y2={MAX_VALUE_Y.inSvg + height}
     >
       <Stop offset={bandTop / height} stopColor={aboveColor} />
       <Stop offset={bandTop / height} stopColor={lineColor} />
@@ -101,5 +101,5 @@ export const TrendChartPlot = memo(function TrendChartPlot({
 
 const styles = StyleSheet.create({
   plot: { overflow: 'hidden' },
-  line: { position: 'absolute', top: 1 - LINE_CHART_PADDING, left: 0, right: 0 },
+  line: { position: 'absolute', top: -MAX_VALUE_Y.inView, left: 0, right: 0 },
 });

@@ -96,9 +96,13 @@ test('the transparent half of a logo shows the paper', async () => {
   expect(findPixels(pdfBytes, LOGO_COLOR).length).toBeGreaterThan(12 * 28);
 });
 
-test('a lost logo is replaced by the mark, and reported', async () => {
-  await saveLogo(services, createLogoPng(10, 10));
-  services.files.deleteDirectory('logos');
+test.each([
+  ['missing', (files, path) => files.deleteFile(path)],
+  ['zeroed', (files, path) => files.contents.get(path).fill(0)],
+  ['truncated', (files, path) => files.writeBytes(path, files.contents.get(path).slice(0, 300))],
+])('a %s logo is replaced by the mark, and reported', async (_, corruptFile) => {
+  const { logoPath } = await saveLogo(services, createLogoPng(10, 10));
+  await corruptFile(services.files, logoPath.replace('.png', '.pdf'));
 
   const session = await addCompletedSession(services);
 

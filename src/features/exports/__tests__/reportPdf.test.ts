@@ -4,10 +4,9 @@ import { MS_PER_DAY } from '@/src/domain/units';
 import { loadTripReadings } from '@/src/features/sessions/services/tripReadings';
 import { saveSettings } from '@/src/features/settings/services/settingsStore';
 
+import { createSignedInServices, readSessionFile, saveLogo } from './reportTestSupport';
 import { getSessionCsv } from '../services/exportFileRows';
 import { buildReportPdf } from '../services/reportPdf';
-
-import { createSignedInServices, readSessionFile, saveLogo } from './reportTestSupport';
 
 let services, request;
 

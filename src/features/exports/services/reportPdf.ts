@@ -1,7 +1,7 @@
 import type { ReportContent } from '@/src/domain/pdf/reportContent';
 import { type ReportPdf, writeReport } from '@/src/domain/pdf/writeReport';
 import type { Readings } from '@/src/domain/readings';
-import { loadLogoPdf } from '@/src/features/settings/services/logoStore';
+import { loadLogoPage } from '@/src/features/settings/services/logoStore';
 import type { SessionRow } from '@/src/services/db/schema/sessions';
 import type { PlatformServices } from '@/src/services/platform/platformServices';
 import { createYieldPoint } from '@/src/services/platform/yieldPoint';
@@ -42,7 +42,7 @@ export async function buildReportPdf(
     producer: `Coldtrail ${session.appVersion}`,
     shipmentLabel: t('report.shipment'),
     shipmentId: session.shipmentId,
-    logoPdf: await loadSessionLogo(services, session),
+    logo: await loadSessionLogo(services, session),
     formatPageNumber: (pageNumber, pageCount) =>
       `${session.shipmentId} · ` +
       pageTemplate.replace('#', String(pageNumber)).replace('*', String(pageCount)),
@@ -65,13 +65,13 @@ export async function buildReportPdf(
   return writeReport(content, { fontFiles, yieldIfDue, onProgress });
 }
 
-/** A lost logo must not cost the report, so the Coldtrail mark takes its place. */
+/** Falls back to the Coldtrail mark, so that a missing or corrupt logo cannot fail the report. */
 async function loadSessionLogo(
   services: ReportServices,
   { logoPath }: SessionRow,
-): Promise<Uint8Array | null> {
+): Promise<ReportContent['logo']> {
   try {
-    return logoPath === null ? null : await loadLogoPdf(services, logoPath);
+    return logoPath === null ? null : await loadLogoPage(services, logoPath);
   } catch (error) {
     services.crashReporter.reportError(error);
     return null;

@@ -41,16 +41,16 @@ async function saveTitle(text) {
 }
 
 test('the preview shows the title as it is typed', async () => {
-  await fireEvent.changeText(screen.getByLabelText('Report title'), 'Nordfrost');
+  await fireEvent.changeText(screen.getByLabelText('Report title'), 'Transport record');
 
-  expect(screen.getByLabelText('Preview of the report header: Nordfrost')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Preview of the report header: Transport record')).toBeOnTheScreen();
 });
 
 test('saves the title', async () => {
-  await saveTitle('Nordfrost');
+  await saveTitle('Transport record');
 
   expect(await screen.findByText('Title saved')).toBeOnTheScreen();
-  expect(await loadSettings(services)).toMatchObject({ reportTitle: 'Nordfrost' });
+  expect(await loadSettings(services)).toMatchObject({ reportTitle: 'Transport record' });
 });
 
 test('names a character that the report cannot print, and keeps the text', async () => {

@@ -8,8 +8,8 @@ import { createStylesHook } from '@/src/shared/theme/createStylesHook';
 import { RADIUS, SPACING } from '@/src/shared/theme/tokens';
 import { ColorSchemeOverride } from '@/src/shared/theme/useTheme';
 
-const LOGO_HEIGHT = 28;
-const MAX_LOGO_WIDTH = 84;
+const LOGO_HEIGHT = 24;
+const MAX_LOGO_WIDTH = 56;
 
 interface HeaderPreviewProps {
   title: string;
@@ -35,22 +35,19 @@ function PageTop({ title, logoUri }: HeaderPreviewProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   return (
-    <View style={styles.page}>
-      <View style={styles.header}>
-        {logoUri === null ? <Mark size={LOGO_HEIGHT} /> : <Logo uri={logoUri} />}
-        <AppText variant="captionStrong" allowFontScaling={false} style={styles.title}>
-          {title}
+    <View style={styles.header}>
+      {logoUri === null ? <Mark size={LOGO_HEIGHT} /> : <Logo uri={logoUri} />}
+      <AppText variant="captionStrong" allowFontScaling={false} style={styles.title}>
+        {title}
+      </AppText>
+      <View>
+        <AppText color="textMuted" align="right" allowFontScaling={false} style={styles.label}>
+          {t('report.shipment')}
         </AppText>
-        <View>
-          <AppText color="textMuted" align="right" allowFontScaling={false} style={styles.label}>
-            {t('report.shipment')}
-          </AppText>
-          <AppText variant="captionStrong" allowFontScaling={false}>
-            {t('settings.report.sampleShipmentId')}
-          </AppText>
-        </View>
+        <AppText variant="captionStrong" allowFontScaling={false} style={styles.shipmentId}>
+          {t('settings.report.sampleShipmentId')}
+        </AppText>
       </View>
-      <View style={styles.statusBlock} />
     </View>
   );
 }
@@ -69,27 +66,17 @@ function Logo({ uri }: { uri: string }): ReactElement {
 }
 
 const useStyles = createStylesHook((colors) => ({
-  backdrop: {
+  backdrop: { padding: SPACING.sm, borderRadius: RADIUS.control, backgroundColor: colors.inset },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
     paddingHorizontal: SPACING.md,
-    paddingTop: SPACING.md,
-    borderRadius: RADIUS.control,
-    backgroundColor: colors.inset,
-  },
-  page: {
-    gap: SPACING.md,
-    paddingHorizontal: SPACING.md,
-    paddingTop: SPACING.md,
-    borderTopLeftRadius: SPACING.xs,
-    borderTopRightRadius: SPACING.xs,
+    paddingVertical: SPACING.lg,
+    borderRadius: RADIUS.control - SPACING.sm,
     backgroundColor: colors.surface,
   },
-  header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
-  title: { flex: 1, fontSize: 11, lineHeight: 14 },
-  label: { fontSize: 9, lineHeight: 12 },
-  statusBlock: {
-    height: SPACING.lg,
-    borderTopLeftRadius: SPACING.sm,
-    borderTopRightRadius: SPACING.sm,
-    backgroundColor: colors.successTint,
-  },
+  title: { flex: 1, fontSize: 10, lineHeight: 13 },
+  label: { fontSize: 8, lineHeight: 11 },
+  shipmentId: { fontSize: 10, lineHeight: 13 },
 }));
