@@ -8,6 +8,7 @@ import {
   type RemoteShipment,
 } from '@/dev/fixtures/historyData';
 import { addSignedInUser } from '@/dev/fixtures/signedInUser';
+import { fetchShipmentPage } from '@/src/features/upload-history/services/historyRequests';
 
 import type { Scenario } from './scenario';
 
@@ -78,8 +79,6 @@ function prepareServer(
   };
 }
 
-const goOffline = (services: FakeServices): void => services.network.setConnected(false);
-
 export const scenarios: Scenario[] = [
   {
     name: 'upload-history-list',
@@ -138,13 +137,16 @@ export const scenarios: Scenario[] = [
   },
   {
     name: 'upload-history-offline',
-    prepare: prepareServer(LIST_ROUTE, (_, services) => goOffline(services)),
+    prepare: prepareServer(LIST_ROUTE, (_, { network }) => network.setConnected(false)),
     steps: [{ waitFor: 'Offline' }],
   },
   {
     name: 'upload-history-offline-cached',
-    prepare: prepareServer(LIST_ROUTE),
-    steps: [{ waitFor: 'SHP-20377' }, { run: goOffline }, { waitFor: 'Offline' }],
+    prepare: prepareServer(LIST_ROUTE, async (_, services) => {
+      await fetchShipmentPage(services, { scope: 'mine', search: '' }, undefined);
+      services.network.setConnected(false);
+    }),
+    steps: [{ waitFor: 'SHP-20377' }],
   },
   {
     name: 'upload-history-shipment',

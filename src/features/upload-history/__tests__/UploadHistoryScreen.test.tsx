@@ -53,7 +53,8 @@ describe('the list', () => {
     await openScreen();
 
     expect(screen.getByText('3 of 4 loggers extracted')).toBeOnTheScreen();
-    expect(screen.getAllByText(/^destination@example\.com · today, 09:30/)).toHaveLength(3);
+    expect(screen.getAllByText('destination@example.com')).toHaveLength(3);
+    expect(screen.getAllByText(/^today, 09:30/)).toHaveLength(3);
   });
 
   test('shows the limit status, flags and missing files', async () => {

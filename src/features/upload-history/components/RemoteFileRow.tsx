@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { AppText } from '@/src/shared/atoms/AppText';
 import { Button } from '@/src/shared/atoms/Button';
 import { IconButton } from '@/src/shared/atoms/IconButton';
 import { IconTile } from '@/src/shared/atoms/IconTile';
@@ -18,17 +19,12 @@ export function RemoteFileRow({ file }: { file: RemoteFile }): ReactElement {
   const open = useRemoteFileAction(file, 'open');
   const share = useRemoteFileAction(file, 'share');
   const { kind } = file;
-  const time = formatRelativeTime(file.uploadedAt);
 
   return (
     <ListRow
       leading={<IconTile icon={FILE_KIND_ICONS[kind]} />}
       title={`${kind} · ${formatByteSize(file.sizeBytes)}`}
-      subtitle={
-        file.shipmentId === null
-          ? `${file.owner.email} · ${time}`
-          : t('history.session.received', { time })
-      }
+      subtitle={t('history.session.received', { time: formatRelativeTime(file.uploadedAt) })}
       trailing={
         <View style={styles.actions}>
           <Button
@@ -49,7 +45,13 @@ export function RemoteFileRow({ file }: { file: RemoteFile }): ReactElement {
           />
         </View>
       }
-    />
+    >
+      {file.shipmentId === null && (
+        <AppText variant="caption" color="textMuted">
+          {file.owner.email}
+        </AppText>
+      )}
+    </ListRow>
   );
 }
 

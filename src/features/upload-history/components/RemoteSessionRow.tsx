@@ -22,9 +22,9 @@ function SessionFigures({ session }: RemoteSessionRowProps): ReactElement {
   const { formatTemperatureRange } = useFormatters();
   const { minT = null, maxT = null } = session.stats ?? {};
   return (
-    <View style={styles.figures}>
+    <View style={styles.line}>
       {minT !== null && maxT !== null && (
-        <AppText variant="detailStrong" style={styles.range}>
+        <AppText variant="detail" style={styles.lineStart}>
           {formatTemperatureRange(minT, maxT, 1)}
         </AppText>
       )}
@@ -52,11 +52,18 @@ export function RemoteSessionRow({ session }: RemoteSessionRowProps): ReactEleme
     <ListRow
       leading={<IconTile icon={icon} tone={tone} label={t(`trip.status.${limitStatus}`)} />}
       title={session.mac}
-      subtitle={`${session.extractedBy.email} · ${formatRelativeTime(session.startedAt)}`}
       hasChevron={false}
       onPress={() => router.push(`/history/session/${session.id}`)}
     >
       <SessionFigures session={session} />
+      <View style={styles.line}>
+        <AppText variant="caption" color="textMuted" style={styles.lineStart}>
+          {session.extractedBy.email}
+        </AppText>
+        <AppText variant="caption" color="textMuted">
+          {formatRelativeTime(session.startedAt)}
+        </AppText>
+      </View>
       {remarks.length > 0 && (
         <View style={styles.remarks}>
           <Icon name="flag" size={14} color="warning" />
@@ -70,13 +77,13 @@ export function RemoteSessionRow({ session }: RemoteSessionRowProps): ReactEleme
 }
 
 const styles = StyleSheet.create({
-  figures: {
+  line: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
     columnGap: SPACING.sm,
-    paddingTop: SPACING.xs,
+    paddingTop: 2,
   },
-  range: { flexGrow: 1 },
+  lineStart: { flexGrow: 1 },
   remarks: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs, paddingTop: SPACING.xs },
 });

@@ -16,6 +16,7 @@ import type { RemoteData } from './remoteData';
 interface ShipmentList extends RemoteData<Shipment[]> {
   unassignedFiles: RemoteFile[];
   isMailConfigured: boolean;
+  hasNextPage: boolean;
   isLoadingNextPage: boolean;
   /** True only during the fetch that `retry` started, as pull-to-refresh needs. */
   isRetrying: boolean;
@@ -62,6 +63,7 @@ export function useShipmentList(filter: HistoryFilter): ShipmentList {
   );
   const savedPage = needsSavedPage ? savedPageQuery.data : null;
   const pages = savedPage ? [savedPage.page] : shipments.data?.pages;
+  const hasNextPage = enabled && shipments.hasNextPage;
 
   return {
     data: pages?.flatMap((page) => page.items),
@@ -70,6 +72,7 @@ export function useShipmentList(filter: HistoryFilter): ShipmentList {
     isFetching: shipments.isFetching,
     unassignedFiles: unassignedFiles.data ?? [],
     isMailConfigured: pages?.[0]?.isMailConfigured ?? true,
+    hasNextPage,
     isLoadingNextPage: shipments.isFetchingNextPage,
     isRetrying,
     retry() {
@@ -77,7 +80,7 @@ export function useShipmentList(filter: HistoryFilter): ShipmentList {
       void queryClient.refetchQueries({ type: 'active' }).then(() => setIsRetrying(false));
     },
     loadNextPage() {
-      if (problem === null && shipments.hasNextPage && !shipments.isFetching) {
+      if (hasNextPage && !shipments.isFetching) {
         void shipments.fetchNextPage();
       }
     },

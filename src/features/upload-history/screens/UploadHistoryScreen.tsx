@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Button } from '@/src/shared/atoms/Button';
 import { StatusChip } from '@/src/shared/atoms/StatusChip';
 import { DrawerHeader } from '@/src/shared/components/DrawerHeader';
 import { EmptyState } from '@/src/shared/components/EmptyState';
 import { GroupedList } from '@/src/shared/components/GroupedList';
 import { ListGroup } from '@/src/shared/components/ListGroup';
-import { LoadingState } from '@/src/shared/components/LoadingState';
 import { Notice } from '@/src/shared/components/Notice';
 import { Screen } from '@/src/shared/components/Screen';
 import { SearchField } from '@/src/shared/components/SearchField';
@@ -107,7 +107,17 @@ export function UploadHistoryScreen(): ReactElement {
         renderRow={(shipment) => <ShipmentCard shipment={shipment} />}
         getSectionTitle={({ lastReceivedAt }) => (lastReceivedAt ? formatDay(lastReceivedAt) : '')}
         header={listHeader}
-        footer={list.isLoadingNextPage ? <LoadingState /> : null}
+        footer={
+          list.hasNextPage ? (
+            <Button
+              variant="surface"
+              size="regular"
+              label={t('history.showOlder')}
+              isLoading={list.isLoadingNextPage}
+              onPress={list.loadNextPage}
+            />
+          ) : null
+        }
         emptyState={renderEmptyState()}
         onEndReached={list.loadNextPage}
         isRefreshing={list.isRetrying}

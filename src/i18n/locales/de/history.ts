@@ -11,6 +11,7 @@ export const history: typeof english = {
   missingFiles_other: '{{count}} Dateien fehlen',
   moreSessions_one: '{{count}} weitere Auslesung',
   moreSessions_other: '{{count}} weitere Auslesungen',
+  showOlder: 'Ältere Sendungen anzeigen',
   partial: 'Teilweise ausgelesen',
   unassigned: {
     title: 'Noch ohne Sendung',
@@ -32,7 +33,7 @@ export const history: typeof english = {
     offline: 'Offline',
     offlineMessage: 'Diese Seite kommt vom Server. Sie wird geladen, sobald ein Netz da ist.',
     signIn: 'Erneut anmelden',
-    signInMessage: 'Der Server akzeptiert Ihre Anmeldung nicht mehr.',
+    signInMessage: 'Ihre Anmeldung ist abgelaufen.',
     signInAction: 'Anmelden',
     failed: 'Laden fehlgeschlagen',
     notUpdated: 'Nicht aktuell',

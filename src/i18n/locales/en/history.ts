@@ -9,6 +9,7 @@ export const history = {
   missingFiles_other: '{{count}} files missing',
   moreSessions_one: '{{count}} more session',
   moreSessions_other: '{{count}} more sessions',
+  showOlder: 'Show older shipments',
   partial: 'Partial extraction',
   unassigned: {
     title: 'No shipment yet',
@@ -29,7 +30,7 @@ export const history = {
     offline: 'Offline',
     offlineMessage: 'This page comes from the server. It loads when a network returns.',
     signIn: 'Sign in again',
-    signInMessage: 'The server no longer accepts your sign-in.',
+    signInMessage: 'Your sign-in has expired.',
     signInAction: 'Sign in',
     failed: 'Could not load',
     notUpdated: 'Not up to date',
