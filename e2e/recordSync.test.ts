@@ -4,7 +4,6 @@ import { verifyChain } from '@/src/features/audit/services/chainVerification';
 import { getTrailSummary } from '@/src/features/audit/services/listEvents';
 import { recordAuditEvent } from '@/src/features/audit/services/recordAuditEvent';
 import { getCurrentUser } from '@/src/features/auth/services/currentUser';
-import { signIn } from '@/src/features/auth/services/signIn';
 import { getCommitCountStore } from '@/src/services/db/transactions';
 
 import { FieldPhone } from './support/FieldPhone';

@@ -1,7 +1,8 @@
+import { ensureInstallation, markEventsMissing } from '@/src/features/audit/services/installations';
+
 import type { FakeServices } from '@/dev/fakes/createFakeServices';
 import { addEvents, addShiftEvents, tamperWithEvents } from '@/dev/fixtures/auditTrail';
 import { addSignedInUser } from '@/dev/fixtures/signedInUser';
-import { ensureInstallation, markEventsMissing } from '@/src/features/audit/services/installations';
 
 import type { Scenario } from './scenario';
 
@@ -54,6 +55,6 @@ export const scenarios: Scenario[] = [
       markEventsMissing(services, ensureInstallation(services).id, 31);
       return ROUTE;
     },
-    steps: [{ waitFor: 'Events missing from event 31' }],
+    steps: [{ waitFor: 'Events missing from number 31 on' }],
   },
 ];

@@ -1,13 +1,14 @@
-import { handleLogins, MARIA } from '@/dev/fixtures/loginHandler';
-import { addSignedInUser } from '@/dev/fixtures/signedInUser';
 import { signOut } from '@/src/features/auth/services/signOut';
+
+import { handleLogins, OPERATOR } from '@/dev/fixtures/loginHandler';
+import { addSignedInUser } from '@/dev/fixtures/signedInUser';
 
 import type { Scenario, ScenarioStep } from './scenario';
 
 const ROUTE = '/sign-in';
 
 const SUBMIT_STEPS: ScenarioStep[] = [
-  { fill: 'E-mail', value: MARIA.email },
+  { fill: 'E-mail', value: OPERATOR.email },
   { fill: 'Password', value: 'wrong-password' },
   { press: 'Sign in' },
 ];

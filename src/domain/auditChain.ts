@@ -9,7 +9,7 @@ const MAX_DETAIL_LENGTH = 4000;
 const MAX_DETAIL_STRING_LENGTH = 512;
 
 /** With the `u` flag, a surrogate range matches only surrogates that have no partner. */
-// eslint-disable-next-line no-control-regex -- Control characters are what it has to match.
+
 const UNSAFE_CHARACTERS = /[\u0000-\u001f\u007f-\u009f\ud800-\udfff]/gu;
 
 export interface HashedFields {

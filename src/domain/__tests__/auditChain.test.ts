@@ -1,6 +1,6 @@
-import * as fc from 'fast-check';
-
 import { readFileSync } from 'node:fs';
+
+import * as fc from 'fast-check';
 
 import { computeEventHash, escapeAuditText, serializeDetail } from '../auditChain';
 

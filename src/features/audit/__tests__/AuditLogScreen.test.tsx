@@ -21,7 +21,7 @@ test('groups the events by day, with time and user', async () => {
   expect(screen.getByText('Today')).toBeOnTheScreen();
   expect(screen.getByText('Yesterday')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: /Upper limit: 10 °C → 8 °C/ })).toHaveTextContent(
-    /jonas\.berg@example\.com16:41/,
+    /night-shift@example\.com16:41/,
   );
 });
 
@@ -56,7 +56,7 @@ test('filters by user', async () => {
   await openAuditLog();
 
   await fireEvent.press(screen.getByRole('button', { name: 'All users' }));
-  await fireEvent.press(screen.getByRole('radio', { name: 'jonas.berg@example.com' }));
+  await fireEvent.press(screen.getByRole('radio', { name: /^night-shift@/ }));
 
   expect(screen.getByText('Signed out')).toBeOnTheScreen();
   expect(screen.queryByText('Signed in')).not.toBeOnTheScreen();

@@ -8,8 +8,8 @@ import { ChoiceSheet } from '@/src/shared/components/ChoiceSheet';
 import { SearchField } from '@/src/shared/components/SearchField';
 import { SPACING } from '@/src/shared/theme/tokens';
 
-import type { EventFilter } from '../services/listEvents';
 import { UserFilterButton } from './UserFilterButton';
+import type { EventFilter } from '../services/listEvents';
 
 const ALL_USERS = '';
 

@@ -11,8 +11,8 @@ import { useFormatters } from '@/src/shared/hooks/useFormatters';
 import { SPACING, TONES } from '@/src/shared/theme/tokens';
 import { describeAuditEvent } from '@/src/utils/describeAuditEvent';
 
-import type { ListedEvent } from '../services/listEvents';
 import { SYNC_STATE_STYLES } from './syncStateStyles';
+import type { ListedEvent } from '../services/listEvents';
 
 interface EventRowProps {
   event: ListedEvent;

@@ -12,9 +12,9 @@ import { useFormatters } from '@/src/shared/hooks/useFormatters';
 import { SPACING } from '@/src/shared/theme/tokens';
 import { describeAuditEvent } from '@/src/utils/describeAuditEvent';
 
-import type { ListedEvent } from '../services/listEvents';
 import { listEventFacts } from './listEventFacts';
 import { SYNC_STATE_STYLES } from './syncStateStyles';
+import type { ListedEvent } from '../services/listEvents';
 
 interface EventSheetProps {
   event: ListedEvent;

@@ -13,7 +13,7 @@ interface TrailStatusNoticeProps {
 }
 
 /** Holds the progress of the verification itself, so that the list does not render with it. */
-export function TrailStatusNotice({ onShowEvent }: TrailStatusNoticeProps): ReactElement {
+export function TrailStatusNotice({ onShowEvent }: TrailStatusNoticeProps): ReactElement | null {
   const { t } = useTranslation();
   const { formatNumber } = useFormatters();
   const status = useTrailStatus();
@@ -61,6 +61,9 @@ export function TrailStatusNotice({ onShowEvent }: TrailStatusNoticeProps): Reac
         message={`${t('audit.chain.incompleteMessage')}\n${counts}`}
       />
     );
+  }
+  if (eventCount === 0) {
+    return null;
   }
   return (
     <Notice

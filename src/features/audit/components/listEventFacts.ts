@@ -1,7 +1,7 @@
 import type { TFunction } from 'i18next';
 
-import { parseDetail, type StoredDetail } from '@/src/domain/auditDetail';
 import { escapeAuditText } from '@/src/domain/auditChain';
+import { parseDetail, type StoredDetail } from '@/src/domain/auditDetail';
 import { getEventTimeMs } from '@/src/domain/auditEvent';
 import { describeSettingChange } from '@/src/utils/describeAuditEvent';
 import type { Formatters } from '@/src/utils/formatters';

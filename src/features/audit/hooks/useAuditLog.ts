@@ -51,7 +51,9 @@ export function useAuditLog(): AuditLog {
     events: useMemo(() => omitFinishedStarts(rows), [rows]),
     loadNextPage,
     filter,
-    isFiltered: filter.search !== '' || filter.type !== null || filter.userEmail !== null,
+    isFiltered: [filter, deferredFilter].some(({ search, type, userEmail }) =>
+      Boolean(search || type || userEmail),
+    ),
     updateFilter: (patch) => setFilter((oldFilter) => ({ ...oldFilter, ...patch })),
     clearFilter: () => setFilter(EMPTY_FILTER),
     userEmails: useDatabaseQuery(listUserEmails),

@@ -63,11 +63,13 @@ export function AuditLogScreen(): ReactElement {
         header={
           <>
             <TrailStatusNotice onShowEvent={setSelectedKey} />
-            <EventFilterBar
-              filter={log.filter}
-              userEmails={log.userEmails}
-              onChange={log.updateFilter}
-            />
+            {(log.isFiltered || log.events.length > 0) && (
+              <EventFilterBar
+                filter={log.filter}
+                userEmails={log.userEmails}
+                onChange={log.updateFilter}
+              />
+            )}
           </>
         }
       />

@@ -1,6 +1,6 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
 
-import { handleLogins, MARIA } from '@/dev/fixtures/loginHandler';
+import { handleLogins, OPERATOR } from '@/dev/fixtures/loginHandler';
 import { addSignedInUser } from '@/dev/fixtures/signedInUser';
 import { createScreenServices, renderApp, runUntilSettled } from '@/dev/testing/renderApp';
 
@@ -25,7 +25,7 @@ async function submitCredentials({ email, password }) {
 test('a sign-in opens Devices', async () => {
   await renderApp(services);
 
-  await submitCredentials(MARIA);
+  await submitCredentials(OPERATOR);
 
   expect(await screen.findByText(EMPTY_DEVICES_TEXT)).toBeOnTheScreen();
 });
@@ -33,17 +33,17 @@ test('a sign-in opens Devices', async () => {
 test('a wrong password shows "Invalid credentials" and keeps the e-mail address', async () => {
   await renderApp(services);
 
-  await submitCredentials({ ...MARIA, password: 'wrong' });
+  await submitCredentials({ ...OPERATOR, password: 'wrong' });
 
   expect(await screen.findByText('Invalid credentials')).toBeOnTheScreen();
-  expect(screen.getByLabelText('E-mail')).toHaveDisplayValue(MARIA.email);
+  expect(screen.getByLabelText('E-mail')).toHaveDisplayValue(OPERATOR.email);
 });
 
 test('a first sign-in without a network says that it needs one', async () => {
   services.network.setConnected(false);
   await renderApp(services);
 
-  await submitCredentials(MARIA);
+  await submitCredentials(OPERATOR);
 
   expect(
     await screen.findByText('No connection – sign-in needs a network the first time.'),
@@ -53,7 +53,7 @@ test('a first sign-in without a network says that it needs one', async () => {
 test('each invalid field shows its error', async () => {
   await renderApp(services);
 
-  await submitCredentials({ email: 'maria', password: '' });
+  await submitCredentials({ email: 'operator', password: '' });
 
   expect(screen.getByText('Enter your e-mail address.')).toBeOnTheScreen();
   expect(screen.getByText('Enter your password.')).toBeOnTheScreen();
@@ -68,13 +68,13 @@ test('the password can be revealed', async () => {
 });
 
 test('a shift changes without a network', async () => {
-  await runUntilSettled(signIn(services, MARIA));
+  await runUntilSettled(signIn(services, OPERATOR));
   await signOut(services, { unsentFileCount: 0 });
   services.network.setConnected(false);
   await renderApp(services);
   await screen.findByText('No network');
 
-  await submitCredentials(MARIA);
+  await submitCredentials(OPERATOR);
 
   expect(await screen.findByText(EMPTY_DEVICES_TEXT)).toBeOnTheScreen();
 });
@@ -84,7 +84,7 @@ test('"Sign in again to upload" asks only for the password and returns to Device
   await renderApp(services);
   await fireEvent.press(await screen.findByText('Sign in again to upload'));
 
-  await fireEvent.changeText(screen.getByLabelText('Password'), MARIA.password);
+  await fireEvent.changeText(screen.getByLabelText('Password'), OPERATOR.password);
   await fireEvent.press(screen.getByRole('button', { name: 'Sign in' }));
 
   expect(await screen.findByText(EMPTY_DEVICES_TEXT)).toBeOnTheScreen();

@@ -1,6 +1,6 @@
 import { createNodeServices, restartApp } from '@/dev/fakes/createNodeServices';
 import { FakeClock } from '@/dev/fakes/FakeClock';
-import { handleLogins, JONAS, MARIA } from '@/dev/fixtures/loginHandler';
+import { handleLogins, NIGHT_SHIFT, OPERATOR } from '@/dev/fixtures/loginHandler';
 import { MS_PER_DAY, MS_PER_MINUTE } from '@/src/domain/units';
 
 import { isSignInRequired } from '../services/currentUser';
@@ -12,7 +12,7 @@ let services;
 beforeEach(async () => {
   services = await createNodeServices(new FakeClock());
   handleLogins(services);
-  await signIn(services, MARIA);
+  await signIn(services, OPERATOR);
   await signOut(services, { unsentFileCount: 0 });
   services.network.setConnected(false);
 });
@@ -23,65 +23,65 @@ function expectRefusal(credentials, code) {
 
 async function enterWrongPassword(attemptCount, delayMs = 0) {
   for (let attemptIndex = 0; attemptIndex < attemptCount; attemptIndex += 1) {
-    await expectRefusal({ ...MARIA, password: 'wrong' }, 'invalidCredentials');
+    await expectRefusal({ ...OPERATOR, password: 'wrong' }, 'invalidCredentials');
     await services.clock.advance(delayMs);
   }
 }
 
 test('a known user signs in offline, and must sign in again to upload', async () => {
-  const user = await signIn(services, MARIA);
+  const user = await signIn(services, OPERATOR);
 
-  expect(user.email).toBe(MARIA.email);
+  expect(user.email).toBe(OPERATOR.email);
   expect(isSignInRequired(services)).toBe(true);
 });
 
 test('a user who never signed in on this phone cannot sign in offline', async () => {
-  await expectRefusal(JONAS, 'firstSignInOffline');
+  await expectRefusal(NIGHT_SHIFT, 'firstSignInOffline');
 });
 
 test('a hanging server delays a known user by 5 s', async () => {
   services.network.setConnected(true);
   services.http.handleRequest = () => new Promise(() => {});
 
-  const pendingSignIn = signIn(services, MARIA);
+  const pendingSignIn = signIn(services, OPERATOR);
   await services.clock.advance(5000);
 
-  expect((await pendingSignIn).email).toBe(MARIA.email);
+  expect((await pendingSignIn).email).toBe(OPERATOR.email);
 });
 
 test('an offline sign-in does not extend the 30 days', async () => {
   await services.clock.advance(30 * MS_PER_DAY);
-  await signIn(services, MARIA);
+  await signIn(services, OPERATOR);
   await signOut(services, { unsentFileCount: 0 });
 
   await services.clock.advance(1);
 
-  await expectRefusal(MARIA, 'offlineSignInExpired');
+  await expectRefusal(OPERATOR, 'offlineSignInExpired');
 });
 
 test('five wrong passwords delay the next attempt by a minute, also across a restart', async () => {
   await enterWrongPassword(5);
   services = restartApp(services);
 
-  await expectRefusal(MARIA, 'tooManySignInAttempts');
+  await expectRefusal(OPERATOR, 'tooManySignInAttempts');
   await services.clock.advance(MS_PER_MINUTE);
-  expect((await signIn(services, MARIA)).email).toBe(MARIA.email);
+  expect((await signIn(services, OPERATOR)).email).toBe(OPERATOR.email);
 });
 
 test('ten wrong passwords end offline sign-in, however the clock is set', async () => {
   await enterWrongPassword(10, MS_PER_DAY);
 
-  await expectRefusal(MARIA, 'offlineSignInLocked');
+  await expectRefusal(OPERATOR, 'offlineSignInLocked');
 });
 
 test('a password that the server has refused no longer works offline', async () => {
   services.network.setConnected(true);
-  handleLogins(services, [{ ...MARIA, password: 'changed' }]);
-  await expectRefusal(MARIA, 'invalidCredentials');
+  handleLogins(services, [{ ...OPERATOR, password: 'changed' }]);
+  await expectRefusal(OPERATOR, 'invalidCredentials');
 
   services.network.setConnected(false);
 
-  await expectRefusal(MARIA, 'firstSignInOffline');
+  await expectRefusal(OPERATOR, 'firstSignInOffline');
 });
 
 test('a typing error online leaves offline sign-in working', async () => {
@@ -90,18 +90,18 @@ test('a typing error online leaves offline sign-in working', async () => {
 
   services.network.setConnected(false);
 
-  expect((await signIn(services, MARIA)).email).toBe(MARIA.email);
+  expect((await signIn(services, OPERATOR)).email).toBe(OPERATOR.email);
 });
 
 test('a signed-in user is told that a new token needs a network', async () => {
-  await signIn(services, MARIA);
+  await signIn(services, OPERATOR);
 
-  await expectRefusal(MARIA, 'tokenNeedsNetwork');
+  await expectRefusal(OPERATOR, 'tokenNeedsNetwork');
 });
 
 test('a verifier that the keychain kept across a reinstall is not used', async () => {
   const { secureStore } = services;
   services = { ...(await createNodeServices(new FakeClock())), secureStore };
 
-  await expectRefusal(MARIA, 'firstSignInOffline');
+  await expectRefusal(OPERATOR, 'firstSignInOffline');
 });

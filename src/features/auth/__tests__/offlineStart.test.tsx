@@ -15,7 +15,7 @@ const CONDITIONS = {
 const SCREENS = [
   ['Devices', () => '/', SHIPMENT_ID],
   ['Register', () => '/register', 'Shipment ID'],
-  ['Receive', () => '/receive?mac=BC:57:29:1C:D2:0F', /BC:57:29:1C:D2:0F/],
+  ['Receive', () => '/receive', 'Type it instead'],
   ['Extract', ({ loggerId }) => `/extract/${loggerId}`, new RegExp(SHIPMENT_ID)],
   ['Sessions', () => '/sessions', SHIPMENT_ID],
   ['Session Detail', ({ id }) => `/session/${id}`, 'Within limits'],

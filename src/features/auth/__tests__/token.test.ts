@@ -1,6 +1,6 @@
 import { createNodeServices } from '@/dev/fakes/createNodeServices';
 import { FakeClock } from '@/dev/fakes/FakeClock';
-import { createLoginResponse, MARIA } from '@/dev/fixtures/loginHandler';
+import { createLoginResponse, OPERATOR } from '@/dev/fixtures/loginHandler';
 import { addSignedInUser, FIXTURE_TOKEN } from '@/dev/fixtures/signedInUser';
 import { MS_PER_DAY } from '@/src/domain/units';
 
@@ -13,7 +13,7 @@ let services;
 beforeEach(async () => {
   services = await createNodeServices(new FakeClock());
   await addSignedInUser(services);
-  services.http.handleRequest = async () => createLoginResponse(MARIA.email, 'renewed-token');
+  services.http.handleRequest = async () => createLoginResponse(OPERATOR.email, 'renewed-token');
 });
 
 test.each([
@@ -54,7 +54,7 @@ test('sign-out discards the response to a pending renewal', async () => {
   await services.clock.advance(MS_PER_DAY);
   services.http.handleRequest = async () => {
     await signOut(services, { unsentFileCount: 0 });
-    return createLoginResponse(MARIA.email, 'late-token');
+    return createLoginResponse(OPERATOR.email, 'late-token');
   };
 
   await renewToken(services);

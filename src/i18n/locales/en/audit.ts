@@ -88,7 +88,7 @@ export const audit = {
       reordered: 'This event is out of order. Tell your supervisor.',
       unlinked: 'This event does not follow from the one before it. Tell your supervisor.',
     },
-    incompleteTitle: 'Events missing from event {{number}}',
+    incompleteTitle: 'Events missing from number {{number}} on',
     incompleteMessage:
       'The server has events that this phone lacks, as after a restore from a backup. If there was none, tell your supervisor.',
     showEvent: 'Show the event',
