@@ -32,7 +32,11 @@ async function saveScreenshot(page, name) {
 for (const { name, steps } of scenarios) {
   test(name, async ({ page }) => {
     await page.goto(`/?scenario=${name}`);
-    await page.locator('[dir="auto"]').first().waitFor({ timeout: 60_000 });
+    await page
+      .locator('[dir="auto"]')
+      .filter({ visible: true })
+      .first()
+      .waitFor({ timeout: 60_000 });
     for (const [stepIndex, step] of steps.entries()) {
       await performStep(page, step, stepIndex);
     }
