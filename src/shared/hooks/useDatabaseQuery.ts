@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
 
@@ -6,10 +7,16 @@ import type { PlatformServices } from '@/src/services/platform/platformServices'
 
 import { useServices } from './useServices';
 
-/** Runs `query` now and after each commit. Pass a module-level function or a `useCallback`. */
+/**
+ * Runs `query` now and after each commit. Pass a module-level function or a `useCallback`.
+ * A covered screen catches up when it is shown again, so that it does not slow a transfer down.
+ */
 export function useDatabaseQuery<Result>(query: (services: PlatformServices) => Result): Result {
   const services = useServices();
-  const commitCount = useStore(getCommitCountStore(services));
+  const isFocused = useIsFocused();
+  const commitCount = useStore(getCommitCountStore(services), (count) =>
+    isFocused ? count : null,
+  );
   // eslint-disable-next-line react-hooks/exhaustive-deps -- A commit invalidates the result.
   return useMemo(() => query(services), [query, services, commitCount]);
 }
