@@ -1,3 +1,5 @@
+import { fetchShipmentPage } from '@/src/features/upload-history/services/historyRequests';
+
 import type { FakeServices } from '@/dev/fakes/createFakeServices';
 import { FakeHistoryServer } from '@/dev/fakes/FakeHistoryServer';
 import {
@@ -8,7 +10,6 @@ import {
   type RemoteShipment,
 } from '@/dev/fixtures/historyData';
 import { addSignedInUser } from '@/dev/fixtures/signedInUser';
-import { fetchShipmentPage } from '@/src/features/upload-history/services/historyRequests';
 
 import type { Scenario } from './scenario';
 

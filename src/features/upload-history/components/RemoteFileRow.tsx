@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/src/shared/atoms/AppText';
 import { Button } from '@/src/shared/atoms/Button';
 import { IconButton } from '@/src/shared/atoms/IconButton';
 import { IconTile } from '@/src/shared/atoms/IconTile';
@@ -24,7 +23,7 @@ export function RemoteFileRow({ file }: { file: RemoteFile }): ReactElement {
     <ListRow
       leading={<IconTile icon={FILE_KIND_ICONS[kind]} />}
       title={`${kind} · ${formatByteSize(file.sizeBytes)}`}
-      subtitle={t('history.session.received', { time: formatRelativeTime(file.uploadedAt) })}
+      subtitle={formatRelativeTime(file.uploadedAt)}
       trailing={
         <View style={styles.actions}>
           <Button
@@ -45,13 +44,7 @@ export function RemoteFileRow({ file }: { file: RemoteFile }): ReactElement {
           />
         </View>
       }
-    >
-      {file.shipmentId === null && (
-        <AppText variant="caption" color="textMuted">
-          {file.owner.email}
-        </AppText>
-      )}
-    </ListRow>
+    />
   );
 }
 

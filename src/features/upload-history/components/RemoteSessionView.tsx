@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
-import { Card } from '@/src/shared/atoms/Card';
 import { IconTile } from '@/src/shared/atoms/IconTile';
 import { SectionLabel } from '@/src/shared/atoms/SectionLabel';
 import { EventTimeline } from '@/src/shared/components/EventTimeline';
@@ -13,10 +13,11 @@ import { TripDetails } from '@/src/shared/components/TripDetails';
 import { TripVerdict } from '@/src/shared/components/TripVerdict';
 import { FILE_KIND_ICONS } from '@/src/shared/components/UploadStateIcon';
 import { useFormatters } from '@/src/shared/hooks/useFormatters';
+import { SPACING } from '@/src/shared/theme/tokens';
 
-import type { RemoteSessionDetail } from '../services/historyTypes';
 import { RemoteFileRow } from './RemoteFileRow';
 import { ServerFindings } from './ServerFindings';
+import type { RemoteSessionDetail } from '../services/historyTypes';
 
 export function RemoteSessionView({ session }: { session: RemoteSessionDetail }): ReactElement {
   const { t } = useTranslation();
@@ -33,13 +34,13 @@ export function RemoteSessionView({ session }: { session: RemoteSessionDetail })
       <TripVerdict session={{ ...record, excursionTotals, loggerClockSec, phoneClockSec }} />
       <ServerFindings session={session} />
       {stats !== null && receivedCount > 0 && (
-        <>
-          <SectionLabel title={t('sessions.statistics.label')} detail={readingsText} />
-          <Card>
-            <QuantityFigures quantity="temperature" stats={stats} limits={record.limits} />
-            <QuantityFigures quantity="humidity" stats={stats} limits={record.limits} />
-          </Card>
-        </>
+        <ListGroup title={t('sessions.statistics.label')} detail={readingsText}>
+          {(['temperature', 'humidity'] as const).map((quantity) => (
+            <View key={quantity} style={styles.figures}>
+              <QuantityFigures quantity={quantity} stats={stats} limits={record.limits} />
+            </View>
+          ))}
+        </ListGroup>
       )}
       <ListGroup title={t('sessions.files.title')}>
         {session.files.map((file) => (
@@ -70,3 +71,5 @@ export function RemoteSessionView({ session }: { session: RemoteSessionDetail })
     </>
   );
 }
+
+const styles = StyleSheet.create({ figures: { padding: SPACING.lg } });

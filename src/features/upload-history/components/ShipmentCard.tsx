@@ -10,9 +10,9 @@ import { ListGroup } from '@/src/shared/components/ListGroup';
 import { ListRow } from '@/src/shared/components/ListRow';
 import { SPACING } from '@/src/shared/theme/tokens';
 
-import type { Shipment } from '../services/historyTypes';
 import { RemoteSessionRow } from './RemoteSessionRow';
 import { ShipmentProgress } from './ShipmentProgress';
+import type { Shipment } from '../services/historyTypes';
 
 const MAX_SESSION_ROW_COUNT = 3;
 

@@ -4,11 +4,11 @@ import type { PlatformServices } from '@/src/services/platform/platformServices'
 import { useServerBlocker } from '@/src/shared/hooks/useServerBlocker';
 import { useServices } from '@/src/shared/hooks/useServices';
 
+import type { RemoteData } from './remoteData';
+import { useLiveUpdates } from './useLiveUpdates';
 import { getHistoryQueryClient } from '../services/historyCache';
 import { fetchSession, fetchShipment } from '../services/historyRequests';
 import type { RemoteSessionDetail, ShipmentDetail } from '../services/historyTypes';
-import { useLiveUpdates } from './useLiveUpdates';
-import type { RemoteData } from './remoteData';
 
 function useRemoteDetail<Data>(
   resource: 'shipment' | 'session',

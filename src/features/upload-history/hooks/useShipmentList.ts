@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { useServerBlocker } from '@/src/shared/hooks/useServerBlocker';
 import { useServices } from '@/src/shared/hooks/useServices';
 
+import type { RemoteData } from './remoteData';
 import { getHistoryQueryClient, loadFirstPage } from '../services/historyCache';
 import {
   fetchShipmentPage,
@@ -11,7 +12,6 @@ import {
   type HistoryFilter,
 } from '../services/historyRequests';
 import type { RemoteFile, Shipment } from '../services/historyTypes';
-import type { RemoteData } from './remoteData';
 
 interface ShipmentList extends RemoteData<Shipment[]> {
   unassignedFiles: RemoteFile[];

@@ -6,7 +6,6 @@ import { StatusChip } from '@/src/shared/atoms/StatusChip';
 import { DrawerHeader } from '@/src/shared/components/DrawerHeader';
 import { EmptyState } from '@/src/shared/components/EmptyState';
 import { GroupedList } from '@/src/shared/components/GroupedList';
-import { ListGroup } from '@/src/shared/components/ListGroup';
 import { Notice } from '@/src/shared/components/Notice';
 import { Screen } from '@/src/shared/components/Screen';
 import { SearchField } from '@/src/shared/components/SearchField';
@@ -14,8 +13,8 @@ import { SegmentedControl } from '@/src/shared/components/SegmentedControl';
 import { useFormatters } from '@/src/shared/hooks/useFormatters';
 
 import { MissingDataState, StaleDataNotice } from '../components/RemoteDataStates';
-import { RemoteFileRow } from '../components/RemoteFileRow';
 import { ShipmentCard } from '../components/ShipmentCard';
+import { UnassignedFiles } from '../components/UnassignedFiles';
 import { useHistoryFilter } from '../hooks/useHistoryFilter';
 import { useLiveUpdates } from '../hooks/useLiveUpdates';
 import { useShipmentList } from '../hooks/useShipmentList';
@@ -77,16 +76,7 @@ export function UploadHistoryScreen(): ReactElement {
           message={t('history.mailOff.message')}
         />
       )}
-      {list.unassignedFiles.length > 0 && (
-        <ListGroup
-          title={t('history.unassigned.title')}
-          footnote={t('history.unassigned.footnote')}
-        >
-          {list.unassignedFiles.map((file) => (
-            <RemoteFileRow key={file.remoteUrl} file={file} />
-          ))}
-        </ListGroup>
-      )}
+      {list.unassignedFiles.length > 0 && <UnassignedFiles files={list.unassignedFiles} />}
     </>
   );
 

@@ -1,9 +1,9 @@
 import { respondWithError } from '@/dev/fakes/FakeUploadServer';
 import { signOut } from '@/src/features/auth/services/signOut';
 
+import { listUploadEvents, setUpQueue } from './setUpQueue';
 import { startSyncTriggers } from '../services/syncTriggers';
 import { runSync } from '../services/syncWorker';
-import { listUploadEvents, setUpQueue } from './setUpQueue';
 
 async function setUpOfflinePhone(platform) {
   const queue = await setUpQueue();

@@ -6,8 +6,8 @@ import { addSignedInUser } from '@/dev/fixtures/signedInUser';
 import { MS_PER_DAY, MS_PER_MINUTE } from '@/src/domain/units';
 import { getExportFile } from '@/src/features/exports/services/exportFileRows';
 
-import { startSyncTriggers } from '../services/syncTriggers';
 import { listUploadEvents, setUpQueue } from './setUpQueue';
+import { startSyncTriggers } from '../services/syncTriggers';
 
 const failWith = (lastError) => ({ uploadState: 'Failed', attempts: 10, lastError });
 const countRuns = (server) => server.paths.filter((path) => path === '/sync/state').length;

@@ -14,9 +14,9 @@ import { MS_PER_DAY, MS_PER_HOUR } from '@/src/domain/units';
 import { isSignInRequired } from '@/src/features/auth/services/currentUser';
 import { getExportFile, listSessionFiles } from '@/src/features/exports/services/exportFileRows';
 
+import { listUploadEvents, setUpQueue } from './setUpQueue';
 import { cancelSync, runSync } from '../services/syncWorker';
 import { getUploadPercentStore } from '../services/uploadAttempt';
-import { listUploadEvents, setUpQueue } from './setUpQueue';
 
 describe('an accepted upload', () => {
   test('sends the token, sessionId, kind, sha256 and the named file', async () => {

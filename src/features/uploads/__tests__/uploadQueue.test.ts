@@ -1,13 +1,13 @@
 import { addQueuedFile } from '@/dev/fixtures/queuedFile';
 import { getExportFile } from '@/src/features/exports/services/exportFileRows';
 
+import { listUploadEvents, setUpQueue } from './setUpQueue';
 import {
   countUnsent,
   listQueuedFiles,
   retryAllUploads,
   retryUpload,
 } from '../services/uploadQueue';
-import { listUploadEvents, setUpQueue } from './setUpQueue';
 
 const FAILED = { uploadState: 'Failed', attempts: 10, lastError: 'serverError' };
 const RESET = { uploadState: 'Pending', attempts: 0, lastError: null, nextAttemptAt: null };
@@ -67,4 +67,12 @@ test('retryAllUploads resets Failed files and ends the backoff of Pending ones',
 
   expect(getFile()).toMatchObject(RESET);
   expect(getExportFile(services, pendingFile.id)).toMatchObject(RESET);
+});
+
+test('retryAllUploads records no retry for a file that was never attempted', async () => {
+  const { services } = await setUpQueue();
+
+  retryAllUploads(services);
+
+  expect(listUploadEvents(services)).toEqual([]);
 });

@@ -54,7 +54,15 @@ export function UploadQueueScreen(): ReactElement {
   return (
     <Screen
       header={<DrawerHeader title={t('uploads.title')} />}
-      footer={hasFiles && <Button label={t('uploads.retryAll')} onPress={retryAll} />}
+      footer={
+        hasFiles && (
+          <Button
+            label={t('uploads.retryAll')}
+            isDisabled={blocker !== null && failedFileCount === 0}
+            onPress={retryAll}
+          />
+        )
+      }
       isScrollable={false}
     >
       <GroupedList

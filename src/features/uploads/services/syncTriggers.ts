@@ -1,3 +1,4 @@
+import { getRetryDelayMs } from '@/src/domain/retryPolicy';
 import { MS_PER_MINUTE, MS_PER_SECOND } from '@/src/domain/units';
 import { getCurrentUser, isSignInRequired } from '@/src/features/auth/services/currentUser';
 import { getCommitCountStore } from '@/src/services/db/transactions';
@@ -5,7 +6,6 @@ import type { PlatformServices } from '@/src/services/platform/platformServices'
 
 import { cancelAllBackgroundUploads } from './backgroundUploads';
 import { countUnsyncedRecords } from './recordSync';
-import { getRetryDelayMs } from '@/src/domain/retryPolicy';
 import { runSync } from './syncWorker';
 import { findDueFile, getNextUploadTimeMs } from './uploadSchedule';
 import { endNetworkBackoff, grantExtraAttempts } from './uploadTransitions';

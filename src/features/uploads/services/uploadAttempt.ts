@@ -2,8 +2,8 @@ import { createStore } from 'zustand/vanilla';
 
 import { AppError, toAppError } from '@/src/domain/errors';
 import { markTokenExpired } from '@/src/features/auth/services/token';
-import { getExportFile, updateUploadState } from '@/src/features/exports/services/exportFileRows';
 import { ensureFileIntact } from '@/src/features/exports/services/ensureFileIntact';
+import { getExportFile, updateUploadState } from '@/src/features/exports/services/exportFileRows';
 import type { ExportFileRow } from '@/src/services/db/schema/exportFiles';
 import type { PlatformServices } from '@/src/services/platform/platformServices';
 import { defineRuntimeState } from '@/src/services/runtimeState';

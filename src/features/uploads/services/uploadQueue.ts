@@ -70,6 +70,7 @@ export function retryUpload(services: PlatformServices, fileId: string): void {
   }
 }
 
+/** Leaves out the files without a failed attempt, which are due anyway. */
 export function retryAllUploads(services: PlatformServices): void {
   runTransaction(services, () => {
     services.database
@@ -77,6 +78,7 @@ export function retryAllUploads(services: PlatformServices): void {
       .from(exportFiles)
       .where(inArray(exportFiles.uploadState, RETRYABLE_STATES))
       .all()
+      .filter((file) => file.attempts > 0)
       .forEach((file) => recordManualRetry(services, file));
   });
 }

@@ -1,9 +1,8 @@
 import { and, eq, gt, isNotNull, isNull, lte, min, or } from 'drizzle-orm';
 
+import { MAX_RETRY_DELAY_MS } from '@/src/domain/retryPolicy';
 import { type ExportFileRow, exportFiles } from '@/src/services/db/schema/exportFiles';
 import type { PlatformServices } from '@/src/services/platform/platformServices';
-
-import { MAX_RETRY_DELAY_MS } from '@/src/domain/retryPolicy';
 
 /** A Failed file has a `nextAttemptAt` only while it is owed an extra attempt. */
 const isScheduled = or(

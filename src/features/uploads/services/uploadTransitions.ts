@@ -2,6 +2,12 @@ import { and, eq, inArray, type SQL } from 'drizzle-orm';
 
 import type { Actor, AuditDetail, AuditOutcome } from '@/src/domain/auditEvent';
 import type { AppError } from '@/src/domain/errors';
+import {
+  getRetryDelayMs,
+  MAX_UPLOAD_ATTEMPTS,
+  NETWORK_ERROR_CODES,
+  TRANSIENT_ERROR_CODES,
+} from '@/src/domain/retryPolicy';
 import { recordAuditEvent } from '@/src/features/audit/services/recordAuditEvent';
 import { getCurrentUser } from '@/src/features/auth/services/currentUser';
 import { getExportFile, updateUploadState } from '@/src/features/exports/services/exportFileRows';
@@ -10,13 +16,6 @@ import { type ExportFileRow, exportFiles } from '@/src/services/db/schema/export
 import { runTransaction } from '@/src/services/db/transactions';
 import { getIsoTime } from '@/src/services/platform/clock';
 import type { PlatformServices } from '@/src/services/platform/platformServices';
-
-import {
-  getRetryDelayMs,
-  MAX_UPLOAD_ATTEMPTS,
-  NETWORK_ERROR_CODES,
-  TRANSIENT_ERROR_CODES,
-} from '@/src/domain/retryPolicy';
 
 const NO_ERROR = { lastError: null, lastErrorParameters: null, nextAttemptAt: null };
 

@@ -15,6 +15,7 @@ export const history: typeof english = {
   partial: 'Teilweise ausgelesen',
   unassigned: {
     title: 'Noch ohne Sendung',
+    sender: 'Gesendet von {{email}}',
     footnote:
       'Diese Dateien werden ihrer Sendung zugeordnet, sobald das Telefon die Angaben zur Auslesung sendet.',
   },
@@ -81,7 +82,6 @@ export const history: typeof english = {
   },
   session: {
     title: 'Auslesung',
-    received: 'Empfangen {{time}}',
     missingFile: 'Das Telefon, das den Logger ausgelesen hat, muss sie noch senden.',
     flaggedEvents_one: '{{count}} Ereignis hat die Prüfung des Servers nicht bestanden',
     flaggedEvents_other: '{{count}} Ereignisse haben die Prüfung des Servers nicht bestanden',

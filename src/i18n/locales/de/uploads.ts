@@ -28,8 +28,10 @@ export const uploads: typeof english = {
   retryFile: '{{name}} wiederholen',
   retryAll: 'Alle wiederholen',
   offlineMessage: 'Alles bleibt auf diesem Telefon und wird hochgeladen, sobald ein Netz da ist.',
-  unsentRecords_one: '{{count}} Eintrag wartet auf den Server. Er wird automatisch gesendet.',
-  unsentRecords_other: '{{count}} Einträge warten auf den Server. Sie werden automatisch gesendet.',
+  unsentRecords_one:
+    '{{count}} Eintrag zu Loggern, Auslesungen oder im Protokoll wartet. Er wird automatisch gesendet.',
+  unsentRecords_other:
+    '{{count}} Einträge zu Loggern, Auslesungen oder im Protokoll warten. Sie werden automatisch gesendet.',
   emptyTitle: 'Alle Dateien sind hochgeladen',
   emptyMessage: 'Nach dem Auslesen gehen CSV und PDF von selbst an den Server.',
 };

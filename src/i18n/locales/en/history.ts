@@ -13,6 +13,7 @@ export const history = {
   partial: 'Partial extraction',
   unassigned: {
     title: 'No shipment yet',
+    sender: 'Sent by {{email}}',
     footnote: 'These files join their shipment when the phone sends the session’s record.',
   },
   empty: {
@@ -77,7 +78,6 @@ export const history = {
   },
   session: {
     title: 'Session',
-    received: 'Received {{time}}',
     missingFile: 'The phone that extracted the logger still has to send it.',
     flaggedEvents_one: '{{count}} event failed the server’s check',
     flaggedEvents_other: '{{count}} events failed the server’s check',

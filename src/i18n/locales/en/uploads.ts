@@ -26,8 +26,10 @@ export const uploads = {
   retryFile: 'Retry {{name}}',
   retryAll: 'Retry all',
   offlineMessage: 'Everything is kept on this phone and uploads when a network returns.',
-  unsentRecords_one: '{{count}} record is waiting for the server. It is sent automatically.',
-  unsentRecords_other: '{{count}} records are waiting for the server. They are sent automatically.',
+  unsentRecords_one:
+    '{{count}} logger, session or audit entry is waiting. It is sent automatically.',
+  unsentRecords_other:
+    '{{count}} logger, session or audit entries are waiting. They are sent automatically.',
   emptyTitle: 'All files are uploaded',
   emptyMessage: 'After an extraction, the CSV and the PDF go to the server by themselves.',
 };
