@@ -63,7 +63,8 @@ def run_python(arguments, environment, **popen_options):
 def migrate_database(settings):
     """Runs `coldtrail migrate`. In this process, Kombu would keep its connection open."""
     executable = Path(sys.executable).with_name("coldtrail")
-    subprocess.run([executable, "migrate"], env=os.environ | get_environment(settings), check=True)
+    environment = os.environ | get_environment(settings)
+    subprocess.run([executable, "migrate"], cwd=SERVER_DIRECTORY, env=environment, check=True)
 
 
 @contextmanager
