@@ -1,9 +1,9 @@
 import { createHash } from 'node:crypto';
 
+import { TEST_LOGINS } from '@/dev/testLogins';
+
 import { createNativePhone } from './support/nativePhone';
 import { startTestServer } from './support/testServer';
-
-const CREDENTIALS = { email: 'operator@example.com', password: 'coldtrail-dev' };
 
 let server;
 let phone;
@@ -18,18 +18,18 @@ beforeEach(() => {
 });
 afterEach(() => phone.deleteData());
 
-// The app's modules are required after `launchApp`, so that they belong to that launch.
+// The app's modules are loaded after `launchApp`, so that they belong to that launch.
 
 /** Signs in, switches airplane mode on, and starts to extract a simulated logger. */
 async function startOfflineExtraction() {
   const services = await phone.launchApp().getServices();
-  const { FakeBluetoothAccess } = require('@/dev/fakes/FakeBluetoothAccess');
-  const { addLoggerRow } = require('@/dev/fixtures/loggerRow');
-  const { FakeGattTransport } = require('@/dev/simulator/FakeGattTransport');
-  const { signIn } = require('@/src/features/auth/services/signIn');
-  const { extractLogger } = require('@/src/features/extraction/services/extractLogger');
+  const { FakeBluetoothAccess } = jest.requireActual('@/dev/fakes/FakeBluetoothAccess');
+  const { addLoggerRow } = jest.requireActual('@/dev/fixtures/loggerRow');
+  const { FakeGattTransport } = jest.requireActual('@/dev/simulator/FakeGattTransport');
+  const { signIn } = jest.requireActual('@/src/features/auth/services/signIn');
+  const { extractLogger } = jest.requireActual('@/src/features/extraction/services/extractLogger');
 
-  await signIn(services, CREDENTIALS);
+  await signIn(services, TEST_LOGINS.operator);
   phone.network.isConnected = false;
   services.bluetooth = new FakeBluetoothAccess();
   services.gatt = new FakeGattTransport(services.clock);
@@ -41,7 +41,7 @@ async function startOfflineExtraction() {
 }
 
 function readSession(services) {
-  const { listSessions } = require('@/src/features/sessions/services/listSessions');
+  const { listSessions } = jest.requireActual('@/src/features/sessions/services/listSessions');
   return listSessions(services, { search: '', filter: 'all', limit: 1 })[0];
 }
 
@@ -54,9 +54,9 @@ async function runHeadlessTask() {
 }
 
 async function expectSessionOnServer(services) {
-  const { getToken } = require('@/src/features/auth/services/token');
-  const { listSessionFiles } = require('@/src/features/exports/services/exportFileRows');
-  const { countUnsent } = require('@/src/features/uploads/services/uploadQueue');
+  const { getToken } = jest.requireActual('@/src/features/auth/services/token');
+  const { listSessionFiles } = jest.requireActual('@/src/features/exports/services/exportFileRows');
+  const { countUnsent } = jest.requireActual('@/src/features/uploads/services/uploadQueue');
   const headers = { Authorization: `Bearer ${await getToken(services)}` };
   const files = listSessionFiles(services, readSession(services).id);
 

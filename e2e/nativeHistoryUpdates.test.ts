@@ -5,6 +5,7 @@ import { screen } from '@testing-library/react-native';
 import { createNodeServices } from '@/dev/fakes/createNodeServices';
 import { addCompletedSession } from '@/dev/fixtures/completedSession';
 import { renderApp } from '@/dev/testing/renderApp';
+import { TEST_LOGINS } from '@/dev/testLogins';
 import { signIn } from '@/src/features/auth/services/signIn';
 import { getHistoryQueryClient } from '@/src/features/upload-history/services/historyCache';
 import { runSync } from '@/src/features/uploads/services/syncWorker';
@@ -28,18 +29,18 @@ afterAll(async () => {
   await server.stop();
 });
 
-async function createPhone(baseUrl, email) {
+async function createPhone(baseUrl, login) {
   const services = await createNodeServices(systemClock);
   services.http.connectToServer(baseUrl);
-  await signIn(services, { email, password: 'coldtrail-dev' });
+  await signIn(services, login);
   return services;
 }
 
 test('Upload History updates when another API process takes the upload', async () => {
   const otherProcess = await server.startApiProcess();
-  const operator = await createPhone(otherProcess.baseUrl, 'operator@example.com');
+  const operator = await createPhone(otherProcess.baseUrl, TEST_LOGINS.operator);
   await addCompletedSession(operator);
-  supervisor = await createPhone(server.baseUrl, 'supervisor@example.com');
+  supervisor = await createPhone(server.baseUrl, TEST_LOGINS.supervisor);
   // renderRouter installs fake timers, under which real I/O would time out at once.
   const rendering = renderApp(supervisor, '/upload-history');
   jest.useRealTimers();

@@ -4,11 +4,15 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { createNodeServices } from '@/dev/fakes/createNodeServices';
 import { OffsetClock } from '@/dev/fakes/OffsetClock';
 import { addCompletedSession } from '@/dev/fixtures/completedSession';
+import { addLoggerRow } from '@/dev/fixtures/loggerRow';
+import { TEST_LOGINS } from '@/dev/testLogins';
 import { MS_PER_MINUTE } from '@/src/domain/units';
 import { signIn } from '@/src/features/auth/services/signIn';
 import { listSessionFiles, updateExportFile } from '@/src/features/exports/services/exportFileRows';
 import { fetchSession } from '@/src/features/upload-history/services/historyRequests';
 import { viewRemoteFile } from '@/src/features/upload-history/services/viewRemoteFile';
+import { countUnsyncedRecords } from '@/src/features/uploads/services/recordSync';
+import { startSyncTriggers } from '@/src/features/uploads/services/syncTriggers';
 import { runSync } from '@/src/features/uploads/services/syncWorker';
 
 import { startTestServer } from './support/testServer';
@@ -20,15 +24,15 @@ beforeAll(async () => {
 });
 afterAll(() => server.stop());
 
-async function createPhone(email) {
+async function createPhone(login) {
   const services = await createNodeServices(new OffsetClock());
   services.http.connectToServer(server.baseUrl);
-  await signIn(services, { email, password: 'coldtrail-dev' });
+  await signIn(services, login);
   return services;
 }
 
 async function setUpExtraction() {
-  const services = await createPhone('operator@example.com');
+  const services = await createPhone(TEST_LOGINS.operator);
   const { id: sessionId } = await addCompletedSession(services);
   return { services, sessionId, getFiles: () => listSessionFiles(services, sessionId) };
 }
@@ -121,7 +125,7 @@ test('a rebuilt PDF counts as Uploaded if the server holds the earlier build', a
 test('a supervisor opens the CSV that an operator uploaded', async () => {
   const { services, sessionId, getFiles } = await setUpExtraction();
   await runSync(services);
-  const supervisor = await createPhone('supervisor@example.com');
+  const supervisor = await createPhone(TEST_LOGINS.supervisor);
 
   const { files } = await fetchSession(supervisor, sessionId);
   await viewRemoteFile(supervisor, files[0], 'open');
@@ -129,4 +133,28 @@ test('a supervisor opens the CSV that an operator uploaded', async () => {
   const [openedPath] = supervisor.fileViewer.openedPaths;
   expect(openedPath.endsWith(`/${getFiles()[0].fileName}`)).toBe(true);
   expect(await supervisor.files.computeSha256(openedPath)).toBe(getFiles()[0].sha256);
+});
+
+test('records that are written while the worker runs follow without a backoff', async () => {
+  const services = await createPhone(TEST_LOGINS.operator);
+  const unusedMacs = ['BC:57:29:00:00:01', 'BC:57:29:00:00:02', 'BC:57:29:00:00:03'];
+  const { handleRequest } = services.http;
+  // The logger feed is the last request of a record sync.
+  services.http.handleRequest = (request) => {
+    if (request.url.includes('/sync/logger-feed') && unusedMacs.length > 0) {
+      addLoggerRow(services, { mac: unusedMacs.pop() });
+    }
+    return handleRequest(request);
+  };
+  const countOutstanding = () => unusedMacs.length + countUnsyncedRecords(services);
+  // Half of the shortest backoff.
+  const deadlineMs = Date.now() + MS_PER_MINUTE / 2;
+
+  const stopTriggers = startSyncTriggers(services);
+  while (countOutstanding() > 0 && Date.now() < deadlineMs) {
+    await sleep(100);
+  }
+  stopTriggers();
+
+  expect(countOutstanding()).toBe(0);
 });

@@ -61,7 +61,7 @@ export function createNativePhone(serverAddress) {
     // Metro supplies require.context, which lists the routes. No route is mounted here.
     const requirePrototype = Object.getPrototypeOf(require);
     requirePrototype.context = () => null;
-    require('@/index');
+    jest.requireActual('@/index');
     delete requirePrototype.context;
     // The presets' fetch is a stub.
     globalThis.fetch = (...parameters) =>

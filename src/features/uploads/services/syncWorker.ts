@@ -9,9 +9,16 @@ import { attemptUpload } from './uploadAttempt';
 import { findDueFile } from './uploadSchedule';
 import { resetInterruptedUploads, resetUnauthorizedUploads } from './uploadTransitions';
 
+export interface SyncResult {
+  /** If true, any record that is still unsent was written during the run. */
+  didRecordSyncSucceed: boolean;
+}
+
+const NOT_SYNCED: SyncResult = { didRecordSyncSucceed: false };
+
 interface SyncRun {
   controller: AbortController;
-  promise: Promise<void>;
+  promise: Promise<SyncResult>;
 }
 
 interface WorkerState {
@@ -41,53 +48,72 @@ async function uploadDueFiles(services: PlatformServices, signal: AbortSignal): 
   }
 }
 
-async function syncOnline(services: PlatformServices, signal: AbortSignal): Promise<void> {
-  // The token and the records are tried again on every pass, and must not hold up the files.
-  const reportError = (error: unknown): void => reportUnexpectedError(services, error);
-  await renewToken(services, signal).catch(reportError);
-  await syncRecords(services, signal).catch(reportError);
-
-  // Uploads write audit events, which a background run would otherwise leave for the next one.
-  const recordCount = countUnsyncedRecords(services);
-  await uploadDueFiles(services, signal);
-  if (!signal.aborted && countUnsyncedRecords(services) > recordCount) {
-    await syncRecords(services, signal).catch(reportError);
+/** The records are tried again on every pass, and their failure must not hold up the files. */
+async function trySyncRecords(services: PlatformServices, signal: AbortSignal): Promise<boolean> {
+  try {
+    await syncRecords(services, signal);
+    return true;
+  } catch (error) {
+    reportUnexpectedError(services, error);
+    return false;
   }
 }
 
-async function runPass(services: PlatformServices, signal: AbortSignal): Promise<void> {
+async function syncOnline(services: PlatformServices, signal: AbortSignal): Promise<SyncResult> {
+  await renewToken(services, signal).catch((error: unknown) =>
+    reportUnexpectedError(services, error),
+  );
+  const didRecordSyncSucceed = await trySyncRecords(services, signal);
+  await uploadDueFiles(services, signal);
+
+  // Uploads write audit events, which a background run would otherwise leave for the next one.
+  if (didRecordSyncSucceed && !signal.aborted && countUnsyncedRecords(services) > 0) {
+    return { didRecordSyncSucceed: await trySyncRecords(services, signal) };
+  }
+  return { didRecordSyncSucceed };
+}
+
+async function runPass(services: PlatformServices, signal: AbortSignal): Promise<SyncResult> {
   // Passes never overlap, so an Uploading row is left over from a process that was killed.
   resetInterruptedUploads(services);
   const token = await getToken(services);
   if (token === null) {
-    return;
+    return NOT_SYNCED;
   }
   resetUnauthorizedUploads(services);
 
-  if (await services.network.isConnected()) {
-    await syncOnline(services, signal);
-  }
+  const result = (await services.network.isConnected())
+    ? await syncOnline(services, signal)
+    : NOT_SYNCED;
+  // Asked again, because the network may have been lost during the pass.
   if (services.device.platform === 'ios' && !(await services.network.isConnected())) {
     await startBackgroundUploads(services, token);
   }
+  return result;
 }
 
-async function runRequestedPasses(services: PlatformServices, signal: AbortSignal): Promise<void> {
+async function runRequestedPasses(
+  services: PlatformServices,
+  signal: AbortSignal,
+): Promise<SyncResult> {
   const state = getWorkerState(services);
+  let result = NOT_SYNCED;
   while (state.isPassRequested && !signal.aborted) {
     state.isPassRequested = false;
-    await runPass(services, signal).catch((error: unknown) =>
-      reportUnexpectedError(services, error),
-    );
+    result = await runPass(services, signal).catch((error: unknown) => {
+      reportUnexpectedError(services, error);
+      return NOT_SYNCED;
+    });
   }
   state.run = null;
+  return result;
 }
 
 /**
  * Renews the token, syncs the records and uploads the files that are due. It never rejects.
  * A call during a run joins that run and adds one pass to it.
  */
-export function runSync(services: PlatformServices): Promise<void> {
+export function runSync(services: PlatformServices): Promise<SyncResult> {
   const state = getWorkerState(services);
   state.isPassRequested = true;
   if (state.run === null) {
