@@ -8,9 +8,9 @@ export const GENESIS_HASH = '0'.repeat(64);
 const MAX_DETAIL_LENGTH = 4000;
 const MAX_DETAIL_STRING_LENGTH = 512;
 
-/** With the `u` flag, a surrogate range matches only surrogates that have no partner. */
-
-const UNSAFE_CHARACTERS = /[\u0000-\u001f\u007f-\u009f\ud800-\udfff]/gu;
+/** Matches a whole surrogate pair first, so that any other match is one unsafe code unit. */
+const PAIR_OR_UNSAFE_UNIT =
+  /[\ud800-\udbff][\udc00-\udfff]|[\u0000-\u001f\u007f-\u009f\ud800-\udfff]/g;
 
 export interface HashedFields {
   previousHash: string;
@@ -57,9 +57,8 @@ export function computeEventHash(event: HashedFields): string {
  * UTF-8 cannot encode a lone surrogate, so either would change the hash on the way to the server.
  */
 export function escapeAuditText(text: string): string {
-  return text.replace(
-    UNSAFE_CHARACTERS,
-    (character) => `\\u${character.charCodeAt(0).toString(16).padStart(4, '0')}`,
+  return text.replace(PAIR_OR_UNSAFE_UNIT, (match) =>
+    match.length === 2 ? match : `\\u${match.charCodeAt(0).toString(16).padStart(4, '0')}`,
   );
 }
 

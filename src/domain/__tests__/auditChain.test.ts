@@ -15,7 +15,7 @@ test.each([
   ['NUL', '\u0000', '\\u0000'],
   ['DEL and C1 controls', '\u007f\u0085', '\\u007f\\u0085'],
   ['a lone high surrogate', 'a\ud83e', 'a\\ud83e'],
-  ['a lone low surrogate', '\uddcaa', '\\uddcaa'],
+  ['a lone low surrogate', 'x\uddca', 'x\\uddca'],
 ])('escapeAuditText escapes %s', (_name, text, expected) => {
   expect(escapeAuditText(text)).toBe(expected);
 });
