@@ -134,7 +134,7 @@ export const scenarios: Scenario[] = [
       }
       return session;
     },
-    [{ scrollTo: 'Retry upload' }],
+    [{ scrollTo: 'Files' }],
   ),
   defineSessionScenario('session-empty-logger', (services) =>
     addCompletedSession(services, { readingCount: 0 }),

@@ -7,7 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '@/src/shared/atoms/AppText';
 import { IconButton } from '@/src/shared/atoms/IconButton';
 import { createStylesHook } from '@/src/shared/theme/createStylesHook';
-import { RADIUS, SPACING } from '@/src/shared/theme/tokens';
+import { RADIUS, SPACING, TARGET_SIZE } from '@/src/shared/theme/tokens';
 
 /** Reanimated skips this animation if the phone is set to reduce motion. */
 const SLIDE_IN = SlideInDown.duration(220);
@@ -49,7 +49,7 @@ export function Sheet({
           aria-hidden
           tabIndex={-1}
           onPress={() => onClose()}
-          style={[styles.backdrop, { minHeight: insets.top + SPACING.lg }]}
+          style={[styles.backdrop, { minHeight: insets.top + TARGET_SIZE.regular }]}
         />
         <Animated.View
           entering={SLIDE_IN}

@@ -15,6 +15,14 @@ export function RecoveryButtons({
   const { t } = useTranslation();
   return (
     <>
+      {savePartialFiles && (
+        <Button
+          variant={transferAction ? 'outline' : 'primary'}
+          label={t('sessions.actions.savePartialFiles')}
+          isLoading={savePartialFiles.isPending}
+          onPress={savePartialFiles.run}
+        />
+      )}
       {retryBuild && (
         <Button
           icon="refresh"
@@ -30,14 +38,6 @@ export function RecoveryButtons({
           isDisabled={savePartialFiles?.isPending}
           // Extract ends on Session Detail, so this screen need not stay below it.
           onPress={() => router.replace(`/extract/${loggerId}`)}
-        />
-      )}
-      {savePartialFiles && (
-        <Button
-          variant={transferAction ? 'outline' : 'primary'}
-          label={t('sessions.actions.savePartialFiles')}
-          isLoading={savePartialFiles.isPending}
-          onPress={savePartialFiles.run}
         />
       )}
     </>

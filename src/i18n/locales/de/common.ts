@@ -6,7 +6,6 @@ export const common: typeof english = {
   clearSearch: 'Suche löschen',
   close: 'Schließen',
   continue: 'Weiter',
-  done: 'Fertig',
   loading: 'Wird geladen…',
   openMenu: 'Menü öffnen',
   openSettings: 'Einstellungen öffnen',

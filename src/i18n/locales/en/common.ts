@@ -4,7 +4,6 @@ export const common = {
   clearSearch: 'Clear search',
   close: 'Close',
   continue: 'Continue',
-  done: 'Done',
   loading: 'Loading…',
   openMenu: 'Open menu',
   openSettings: 'Open settings',
