@@ -1,9 +1,8 @@
 // Renders the app icons in assets/: node dev/tools/runTypeScript.mjs dev/tools/renderIcons.ts
 import { writeFileSync } from 'node:fs';
 
-import { Resvg } from '@resvg/resvg-js';
-
 import { BRAND_MARK } from '@/src/domain/brandMark';
+import { Resvg } from '@resvg/resvg-js';
 
 const { size, tile, trace, dot } = BRAND_MARK;
 

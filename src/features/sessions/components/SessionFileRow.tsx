@@ -4,9 +4,8 @@ import { StyleSheet, View } from 'react-native';
 
 import type { ExportFileRow } from '@/src/services/db/schema/exportFiles';
 import { AppText } from '@/src/shared/atoms/AppText';
-import { Button } from '@/src/shared/atoms/Button';
-import { IconButton } from '@/src/shared/atoms/IconButton';
 import { IconTile } from '@/src/shared/atoms/IconTile';
+import { FileButtons } from '@/src/shared/components/FileButtons';
 import { ListRow } from '@/src/shared/components/ListRow';
 import { FILE_KIND_ICONS } from '@/src/shared/components/UploadStateIcon';
 import { useFormatters } from '@/src/shared/hooks/useFormatters';
@@ -32,24 +31,7 @@ export function SessionFileRow({ file }: { file: ExportFileRow }): ReactElement 
         leading={<IconTile icon={FILE_KIND_ICONS[kind]} />}
         title={`${kind} · ${size}`}
         subtitle={t(`sessions.files.states.${uploadState}`)}
-        trailing={
-          <View style={styles.actions}>
-            <Button
-              variant="secondary"
-              size="regular"
-              label={t('sessions.files.open')}
-              accessibilityLabel={t('sessions.files.openFile', { kind })}
-              isLoading={open.isPending}
-              onPress={open.run}
-            />
-            <IconButton
-              icon="share-outline"
-              label={t('sessions.files.shareFile', { kind })}
-              isLoading={share.isPending}
-              onPress={share.run}
-            />
-          </View>
-        }
+        trailing={<FileButtons kind={kind} open={open} share={share} />}
       />
       {lastError !== null && uploadState !== 'Uploaded' && (
         <AppText variant="detail" color={hasFailed ? 'alarm' : 'textMuted'} style={styles.error}>
@@ -61,7 +43,5 @@ export function SessionFileRow({ file }: { file: ExportFileRow }): ReactElement 
 }
 
 const styles = StyleSheet.create({
-  // The negative margin aligns the share icon, not its larger target, with the card's padding.
-  actions: { flexDirection: 'row', alignItems: 'center', marginRight: -SPACING.md },
   error: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md },
 });
