@@ -1,4 +1,4 @@
-import type { FakeServices } from '@/dev/fakes/createFakeServices';
+import { createPreviewCamera } from '@/dev/camera/createPreviewCamera';
 import { LOGGER_MAC, SHIPMENT_ID } from '@/dev/fixtures/loggerRow';
 import { addRemoteRegistration } from '@/dev/fixtures/remoteRegistration';
 import { addSignedInUser } from '@/dev/fixtures/signedInUser';
@@ -10,12 +10,10 @@ const TO_REVIEW_STEP: ScenarioStep[] = [
   { press: 'Continue' },
 ];
 
-function prepareReceive(registeredShipmentId: string | null): Scenario['prepare'] {
-  return async (services: FakeServices) => {
+function prepareReceive(registeredShipmentId: string): Scenario['prepare'] {
+  return async (services) => {
     await addSignedInUser(services);
-    if (registeredShipmentId !== null) {
-      addRemoteRegistration(services, { shipmentId: registeredShipmentId });
-    }
+    addRemoteRegistration(services, { shipmentId: registeredShipmentId });
     return `/receive?mac=${LOGGER_MAC}`;
   };
 }
@@ -23,7 +21,20 @@ function prepareReceive(registeredShipmentId: string | null): Scenario['prepare'
 export const scenarios: Scenario[] = [
   { name: 'receive-previous-shipment', prepare: prepareReceive('SHP-20377') },
   { name: 'receive-known', prepare: prepareReceive(SHIPMENT_ID), steps: TO_REVIEW_STEP },
-  { name: 'receive-unknown', prepare: prepareReceive(null), steps: TO_REVIEW_STEP },
+  {
+    name: 'receive-unknown',
+    async prepare(services) {
+      await addSignedInUser(services);
+      services.camera = createPreviewCamera(() => [LOGGER_MAC]);
+      return '/';
+    },
+    steps: [
+      { press: 'Receive' },
+      { press: 'Logger D6:A6' },
+      { press: SHIPMENT_ID },
+      { waitFor: 'Which limits apply?' },
+    ],
+  },
   {
     name: 'receive-other-shipment',
     prepare: prepareReceive('SHP-20377'),

@@ -73,6 +73,7 @@ export const scenarios: Scenario[] = [
   createScenario('connecting', [...TO_DEVICE_STEPS, { waitFor: 'signal' }], (logger) => {
     logger.faults.isSilent = true;
   }),
+  createScenario('done', [...TO_DEVICE_STEPS, { waitFor: 'is deployed' }]),
   createScenario('not-found', [...TO_DEVICE_STEPS, { waitFor: 'Retry' }], (logger, services) => {
     logger.faults.isOutOfRange = true;
     shortenTimers(services);

@@ -312,6 +312,22 @@ describe('device steps', () => {
     await pressButton('Continue');
     expect(screen.getByText(LOGGER_MAC)).toBeOnTheScreen();
   });
+
+  test('after "Extract first", Register finishes without asking again', async () => {
+    device.recordTrip(5);
+    await typeBothLabels();
+    await confirmWithDefaults();
+    await pressButton('Extract first');
+    await typeLabel('Shipment ID', 'SHP-OLD');
+    await fireEvent.press(screen.getByRole('radio', { name: /Chilled/ }));
+    await pressButton('Extract readings');
+    await screen.findAllByRole('button', { name: /Share/ }, LOGGER_TIMEOUT);
+
+    await pressButton('Back');
+    await pressButton('Erase and register');
+
+    expect(await findText('Deployed')).toBeOnTheScreen();
+  });
 });
 
 describe('Bluetooth', () => {

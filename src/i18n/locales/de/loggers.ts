@@ -64,7 +64,7 @@ export const loggers: typeof english = {
     progressTitle: 'Logger wird eingerichtet',
     steps: {
       connect: 'Verbinden',
-      factoryReset: 'Werkseinstellungen laden',
+      factoryReset: 'Werkszustand herstellen',
       erase: 'Speicher löschen',
       interval: 'Intervall auf {{interval}} stellen',
       clock: 'Uhr stellen',
