@@ -4,8 +4,9 @@ import { sleep } from '@/src/services/platform/clock';
 import type { FakeServices } from '@/dev/fakes/createFakeServices';
 import { addBuildingSession, addFailedSession } from '@/dev/fixtures/completedSession';
 import { addDeployedLogger } from '@/dev/fixtures/deployedLogger';
-import { addLoggerRow } from '@/dev/fixtures/loggerRow';
+import { addLoggerRow, LOGGER_MAC } from '@/dev/fixtures/loggerRow';
 import { addSignedInUser } from '@/dev/fixtures/signedInUser';
+import { createTripRecords } from '@/dev/fixtures/tripRecords';
 import type { FakeLoggerSetup } from '@/dev/simulator/FakeLogger';
 import type { LoggerFaults } from '@/dev/simulator/loggerOptions';
 
@@ -15,7 +16,7 @@ import type { Scenario, ScenarioStep } from './scenario';
 const CONNECTION_INTERVAL_MS = 30;
 
 function prepareExtraction(
-  setup: Partial<FakeLoggerSetup> = {},
+  setup: Partial<FakeLoggerSetup> & { readingCount?: number } = {},
   faults: Partial<LoggerFaults> = {},
 ): Scenario['prepare'] {
   return async (services) => {
@@ -23,6 +24,28 @@ function prepareExtraction(
     Object.assign(device.faults, faults);
     return `/extract/${row.id}`;
   };
+}
+
+/** Resumes a session at 60 %, so that the picture needs no long wait. */
+async function prepareResumedTransfer(services: FakeServices): Promise<string> {
+  const device = services.gatt.addLogger({
+    mac: LOGGER_MAC,
+    connectionIntervalMs: CONNECTION_INTERVAL_MS,
+  });
+  const records = createTripRecords({
+    readingCount: 56_000,
+    endSec: device.getClockSec(),
+    intervalSec: 300,
+  });
+  device.loadReadings(
+    records.map(({ timeSec, temperatureCenti, humidityDeci }) => ({
+      timeSec,
+      temperatureC: temperatureCenti / 100,
+      humidityRh: humidityDeci / 10,
+    })),
+  );
+  const session = await addFailedSession(services, { records, receivedCount: 33_600 });
+  return `/extract/${session.loggerId}`;
 }
 
 function waitMs(delayMs: number): ScenarioStep {
@@ -49,8 +72,8 @@ export const scenarios: Scenario[] = [
   },
   {
     name: 'extract-transferring',
-    prepare: prepareExtraction({ connectionIntervalMs: CONNECTION_INTERVAL_MS }),
-    steps: [{ waitFor: 'Connected' }, waitMs(4000)],
+    prepare: prepareResumedTransfer,
+    steps: [{ waitFor: 'Connected' }, waitMs(1500)],
   },
   {
     name: 'extract-reconnecting',
@@ -59,13 +82,8 @@ export const scenarios: Scenario[] = [
   },
   {
     name: 'extract-confirm-stop',
-    prepare: prepareExtraction({ connectionIntervalMs: CONNECTION_INTERVAL_MS }),
-    steps: [
-      { waitFor: 'Connected' },
-      waitMs(2000),
-      { press: 'Cancel' },
-      { waitFor: 'Stop the transfer?' },
-    ],
+    prepare: prepareResumedTransfer,
+    steps: [{ waitFor: 'Connected' }, { press: 'Cancel' }, { waitFor: 'Stop the transfer?' }],
   },
   {
     name: 'extract-not-found',
@@ -110,9 +128,9 @@ export const scenarios: Scenario[] = [
   {
     name: 'extract-building',
     async prepare(services) {
-      const session = await addBuildingSession(services, { readingCount: 2016 });
+      // Fonts that never load hold the screen at the PDF step.
       services.reportAssets = { loadFonts: () => new Promise(() => undefined) };
-      return `/extract/${session.loggerId}`;
+      return prepareExtraction({ readingCount: 2016 })(services);
     },
     steps: [{ waitFor: 'Transfer complete' }, waitMs(500)],
   },

@@ -196,6 +196,16 @@ describe('joinExtraction', () => {
     expect(listSessionRows(services)).toMatchObject([{ state: 'Complete' }]);
   });
 
+  test('a fast link publishes its count about four times a second', async () => {
+    const { services, clock, row } = await createExtractionFixture(20_000);
+    const { store } = joinExtraction(services, row.id);
+    await clock.advance(1000);
+    const listener = jest.fn();
+    store.subscribe(listener);
+    await clock.advance(1024);
+    expect(listener).toHaveBeenCalledTimes(4);
+  });
+
   test('a start right after a stop resumes the same session', async () => {
     const { services, clock, row } = await createExtractionFixture(2000, {
       connectionIntervalMs: 30,

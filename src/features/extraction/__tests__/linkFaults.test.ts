@@ -82,10 +82,11 @@ test('an excursion across a chunk boundary and a reconnect counts once', async (
 test('a logger that stops answering is given up after 10 s, and the session fails', async () => {
   const { services, clock, device, extract } = await createExtractionFixture(1000);
   applyFaultPreset(device, 'response-timeout');
-  const timesMs = {};
-  const onProgress = ({ phase }) => (timesMs[phase] = timesMs.reconnecting ?? clock.getTimeMs());
+  const updates = [];
+  const onProgress = ({ phase }) => updates.push({ phase, timeMs: clock.getTimeMs() });
   await expect(extract({ onProgress })).rejects.toMatchObject({ code: 'loggerTimeout' });
-  expect(timesMs.reconnecting - timesMs.transferring).toBe(10_000);
+  const reconnectIndex = updates.findIndex(({ phase }) => phase === 'reconnecting');
+  expect(updates[reconnectIndex].timeMs - updates[reconnectIndex - 1].timeMs).toBe(10_000);
   expect(listSessionRows(services)).toMatchObject([{ state: 'Failed', receivedCount: 399 }]);
 });
 
@@ -162,6 +163,7 @@ test('random link faults end in the identical CSV, at once or after Resume', asy
   const faultSets = fc.record({
     droppedPacketIndexes: packetIndexes,
     reorderedPacketIndexes: packetIndexes,
+    truncatedPacketIndexes: packetIndexes,
     dropEveryNthPacket: period,
     reorderEveryNthPacket: period,
     disconnectAtFraction: fraction,

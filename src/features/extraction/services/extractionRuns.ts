@@ -6,6 +6,7 @@ import {
   INITIAL_PROGRESS,
   isBuildingFiles,
 } from '@/src/domain/extractionProgress';
+import type { Clock } from '@/src/services/platform/clock';
 import type { PlatformServices } from '@/src/services/platform/platformServices';
 import { defineRuntimeState } from '@/src/services/runtimeState';
 
@@ -38,6 +39,9 @@ export const INITIAL_STATE: ExtractionState = {
   isComplete: false,
 };
 
+/** A render for every page of a fast link would delay the acknowledgements. */
+const MIN_PUBLISH_INTERVAL_MS = 250;
+
 const getRunsByLoggerId = defineRuntimeState(() => new Map<string, RunEntry>());
 
 /** Starts an extraction, or returns the one that is running, as after a double tap on Extract. */
@@ -57,7 +61,7 @@ export function joinExtraction(services: PlatformServices, loggerId: string): Ex
     await previousEntry?.completion;
     const releaseWakeLock = services.device.keepScreenAwake();
     try {
-      const onProgress = (progress: ExtractionProgress): void => store.setState({ progress });
+      const onProgress = createProgressPublisher(services.clock, store);
       await extractLogger(services, loggerId, { signal, onProgress });
       store.setState({ isComplete: true });
     } catch (error) {
@@ -78,6 +82,23 @@ export function joinExtraction(services: PlatformServices, loggerId: string): Ex
   };
   runs.set(loggerId, { run, signal, completion: runExtraction() });
   return run;
+}
+
+/** Publishes every change of phase, and a running count at most four times a second. */
+function createProgressPublisher(
+  clock: Clock,
+  store: StoreApi<ExtractionState>,
+): (progress: ExtractionProgress) => void {
+  let publishedAtMs = 0;
+  return (progress) => {
+    const { phase, recordsPerSecond } = store.getState().progress;
+    const isRunningCount = progress.phase === phase && recordsPerSecond !== null;
+    const elapsedMs = Math.abs(clock.getTimeMs() - publishedAtMs);
+    if (!isRunningCount || elapsedMs >= MIN_PUBLISH_INTERVAL_MS) {
+      publishedAtMs = clock.getTimeMs();
+      store.setState({ progress });
+    }
+  };
 }
 
 /** An abort does not end a run that is already building its files. */

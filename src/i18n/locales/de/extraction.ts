@@ -28,7 +28,7 @@ export const extraction: typeof english = {
     connecting: 'Identität des Loggers wird geprüft',
     transferring: 'Werden laufend gespeichert',
     reconnecting: 'Verbindung abgebrochen. Gehen Sie näher heran.',
-    savingCsv: '{{percent}} erledigt',
+    savingCsv: 'Messwerte werden geprüft und geschrieben',
     buildingPdf: '{{percent}} erledigt',
   },
   hints: {

@@ -26,7 +26,7 @@ export const extraction = {
     connecting: 'Checking the logger’s identity',
     transferring: 'Saved as they arrive',
     reconnecting: 'The link dropped. Move closer.',
-    savingCsv: '{{percent}} done',
+    savingCsv: 'Checking the readings and writing the file',
     buildingPdf: '{{percent}} done',
   },
   hints: {

@@ -1,4 +1,6 @@
 // react-native-ble-plx's own JavaScript runs here. Only its native module is replaced.
+import { Platform } from 'react-native';
+
 import { FakeKeyValueStore } from '@/dev/fakes/FakeKeyValueStore';
 
 import { expandUuid } from '../gattTransport';
@@ -11,7 +13,7 @@ const NativeErrorCode = {
   disconnected: 201,
   locationOff: 601,
 };
-const { OS } = require('react-native').Platform;
+const { OS } = Platform;
 
 let ReactNative;
 let nativeModule;
@@ -51,14 +53,17 @@ function createNativeModule() {
 }
 
 beforeEach(() => {
+  // The manager is a singleton, so each test loads the modules afresh.
   jest.resetModules();
-  ReactNative = require('react-native');
+  ReactNative = jest.requireActual('react-native');
   nativeModule = createNativeModule();
   ReactNative.NativeModules.BlePlx = nativeModule;
   jest.spyOn(ReactNative.PermissionsAndroid, 'check').mockResolvedValue(true);
   preferences = new FakeKeyValueStore();
-  gatt = require('../nativeGattTransport').createNativeGattTransport();
-  const { createNativeBluetoothAccess } = require('@/src/services/platform/nativeBluetoothAccess');
+  gatt = jest.requireActual('../nativeGattTransport').createNativeGattTransport();
+  const { createNativeBluetoothAccess } = jest.requireActual(
+    '@/src/services/platform/nativeBluetoothAccess',
+  );
   bluetooth = createNativeBluetoothAccess(preferences);
 });
 
