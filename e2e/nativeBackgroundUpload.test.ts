@@ -3,12 +3,14 @@ import { createHash } from 'node:crypto';
 import { TEST_LOGINS } from '@/dev/testLogins';
 
 import { createNativePhone } from './support/nativePhone';
+import { NODE_NETWORK } from './support/nodeNetwork';
 import { startTestServer } from './support/testServer';
 
 let server;
 let phone;
 
 beforeAll(async () => {
+  Object.assign(globalThis, NODE_NETWORK);
   server = await startTestServer();
 });
 afterAll(() => server.stop());

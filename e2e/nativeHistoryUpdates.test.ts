@@ -1,6 +1,4 @@
-import { runInThisContext } from 'node:vm';
-
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { createNodeServices } from '@/dev/fakes/createNodeServices';
 import { addCompletedSession } from '@/dev/fixtures/completedSession';
@@ -11,6 +9,7 @@ import { getHistoryQueryClient } from '@/src/features/upload-history/services/hi
 import { runSync } from '@/src/features/uploads/services/syncWorker';
 import { systemClock } from '@/src/services/platform/clock';
 
+import { NODE_NETWORK } from './support/nodeNetwork';
 import { startTestServer } from './support/testServer';
 
 const WAIT_OPTIONS = { timeout: 20_000 };
@@ -19,8 +18,7 @@ let server;
 let supervisor;
 
 beforeAll(async () => {
-  // The presets' fetch and WebSocket are stubs.
-  Object.assign(globalThis, runInThisContext('({ fetch, WebSocket })'));
+  Object.assign(globalThis, NODE_NETWORK);
   server = await startTestServer();
 });
 afterAll(async () => {
@@ -48,7 +46,7 @@ test('Upload History updates when another API process takes the upload', async (
   await screen.findByText('No uploads yet', {}, WAIT_OPTIONS);
   await screen.findByText('Live', {}, WAIT_OPTIONS);
 
-  await runSync(operator);
+  await act(() => runSync(operator));
 
   expect(await screen.findByLabelText('PDF: Uploaded', {}, WAIT_OPTIONS)).toBeOnTheScreen();
   expect(screen.getByText('1 of 1 logger extracted')).toBeOnTheScreen();

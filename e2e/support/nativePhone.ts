@@ -2,11 +2,11 @@ import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { pathToFileURL } from 'node:url';
-import { runInThisContext } from 'node:vm';
 
 import { FakeKeyValueStore } from '@/dev/fakes/FakeKeyValueStore';
 
 import { createNodeFileSystem } from './nodeFileSystem';
+import { NODE_NETWORK } from './nodeNetwork';
 import { openDatabaseSync } from './nodeSqlite';
 
 const FONT_PATH = require
@@ -50,6 +50,7 @@ export function createNativePhone(serverAddress) {
       'expo-secure-store': {
         getItemAsync: (key) => keychain.getItem(key),
         setItemAsync: (key, value) => keychain.setItem(key, value),
+        deleteItemAsync: (key) => keychain.removeItem(key),
       },
       'expo-sqlite': { openDatabaseSync },
       'expo-task-manager': { defineTask: (name, task) => definedTasks.set(name, task) },
@@ -63,10 +64,10 @@ export function createNativePhone(serverAddress) {
     requirePrototype.context = () => null;
     jest.requireActual('@/index');
     delete requirePrototype.context;
-    // The presets' fetch is a stub.
+    // Set last, because loading Expo installs its own fetch.
     globalThis.fetch = (...parameters) =>
       network.isConnected
-        ? runInThisContext('fetch')(...parameters)
+        ? NODE_NETWORK.fetch(...parameters)
         : Promise.reject(new Error('Airplane mode is on'));
 
     return {
