@@ -5,7 +5,7 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 
 const ROW_PATTERN =
-  /^ *(\d+) +(\d{4}-\d\d-\d\d) ([\d:]{8}) ([+-]\d\d:\d\d) +([-\d.–]+)(?: +([a-z]+))? +([\d.–]+)(?: +([a-z]+))? *$/gm;
+  /^ *(\d+) +(\d{4}-\d\d-\d\d) +([\d:]{8}) +([+-]\d\d:\d\d) +([-\d.–]+)(?: +([a-z]+))? +([\d.–]+)(?: +([a-z]+))? *$/gm;
 
 function runTool(command, pdfBytes, getArguments) {
   const directory = mkdtempSync(path.join(tmpdir(), 'coldtrail-pdf-'));

@@ -8,7 +8,7 @@ import {
   TEXT_STYLES,
 } from './pageStyle';
 import type { DataTableContent } from './reportContent';
-import { COLUMN_EDGES } from './tableRows';
+import type { ColumnEdge } from './tableRows';
 
 export const ROWS_PER_PAGE = 50;
 
@@ -21,16 +21,12 @@ const ROW_LEFT = CONTENT_LEFT + 8;
 export function drawTableGrid(
   canvas: PageCanvas,
   titles: DataTableContent['columnTitles'],
+  columnEdges: ColumnEdge[],
   rowCount: number,
 ): void {
-  const columns = [
-    { title: titles.number, x: 0, align: 'left' },
-    { title: titles.time, x: COLUMN_EDGES.timeStart, align: 'left' },
-    { title: titles.temperature, x: COLUMN_EDGES.temperatureEnd, align: 'right' },
-    { title: titles.humidity, x: COLUMN_EDGES.humidityEnd, align: 'right' },
-  ] as const;
-  for (const { title, x, align } of columns) {
-    canvas.drawText(title, { x: ROW_LEFT + x, y: ROWS_TOP - 6 }, { ...TEXT_STYLES.heading, align });
+  for (const { column, x, align } of columnEdges) {
+    const origin = { x: ROW_LEFT + x, y: ROWS_TOP - 6 };
+    canvas.drawText(titles[column], origin, { ...TEXT_STYLES.heading, align });
   }
   canvas.strokeRule({ x: CONTENT_LEFT, y: ROWS_TOP - 0.6 }, CONTENT_WIDTH, PRINT_COLORS.outline);
 
@@ -41,8 +37,10 @@ export function drawTableGrid(
   }
 }
 
-/** Positions the output of a `RowsEncoder` on the grid. */
+/** Positions encoded rows on the grid, and restores the text state that they change. */
 export function drawTableRows(canvas: PageCanvas, rowOperators: string): void {
   const firstBaseline = PAGE_HEIGHT - ROWS_TOP - ROW_BASELINE;
-  canvas.appendOperators(`BT ${ROW_HEIGHT} TL ${ROW_LEFT} ${firstBaseline} Td\n${rowOperators}ET`);
+  canvas.appendOperators(
+    `q BT ${ROW_HEIGHT} TL ${ROW_LEFT} ${firstBaseline} Td\n${rowOperators} ET Q`,
+  );
 }

@@ -57,12 +57,14 @@ export interface SummaryContent {
   checksum: string;
 }
 
+export type TableColumn = 'number' | 'date' | 'time' | 'offset' | Quantity;
+
 export interface DataTableContent {
   readings: Readings;
   limits: Limits;
   getOffsetSec: UtcOffsetLookup;
-  columnTitles: Record<'number' | 'time' | Quantity, string>;
-  /** Printed after a value that is out of limits. WinAnsi characters only. */
+  columnTitles: Record<TableColumn, string>;
+  /** Printed after a value that is out of limits. One word of ASCII letters. */
   markers: Record<'low' | 'high', string>;
 }
 

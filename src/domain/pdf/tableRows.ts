@@ -8,128 +8,131 @@ import { formatUtcOffset } from '../timeZone';
 import { SECONDS_PER_DAY } from '../units';
 import { formatColor } from './PageCanvas';
 import { PRINT_COLORS } from './pageStyle';
-import type { DataTableContent } from './reportContent';
-
-/** Distances in points from the start of a row. */
-export const COLUMN_EDGES = { timeStart: 72, temperatureEnd: 333, humidityEnd: 468 };
-
-/** Helvetica takes one byte per character, and its digits are equally wide. */
-export type TableFonts = Record<'tableRegular' | 'tableBold', PDFFont>;
-
-/** Returns the operators that print the readings from `startSeq` to before `endSeq`. */
-export type RowsEncoder = (startSeq: number, endSeq: number) => string;
-
-interface RowStyle {
-  setupOperators: string;
-  encodeRow: (seq: number) => string;
-}
-
-/** Operands of the `TJ` operator, and the span of the row that they print on. */
-interface Cell {
-  operands: string;
-  startX: number;
-  endX: number;
-}
+import type { DataTableContent, TableColumn } from './reportContent';
 
 const FONT_SIZE = 9;
+/** Added to each space, so that a few bytes separate the columns. Compression time grows per byte. */
+const WORD_SPACING = 27;
 const MARKER_GAP = 5;
 const MISSING_VALUE_TEXT = '–';
+const MISSING_VALUE_ESCAPE = '\\226';
 
-/** A row out of limits is bold and marked with a word, so that it shows without colour. */
-export function createRowsEncoder(table: DataTableContent, fonts: TableFonts): RowsEncoder {
-  const temperatures = getQuantityColumn(table.readings, 'temperature', table.limits);
-  const humidities = getQuantityColumn(table.readings, 'humidity', table.limits);
-  const createStyle = (fontName: keyof TableFonts, color: string): RowStyle => ({
-    setupOperators: `/${fontName} ${FONT_SIZE} Tf ${formatColor(color)} rg\n`,
-    encodeRow: createRowEncoder(table, fonts[fontName]),
+/** In print order. A column is as wide as its sample, and other widths cost an adjustment. */
+const TABLE_COLUMNS = {
+  number: { sample: '00000', align: 'left' },
+  date: { sample: '0000-00-00', align: 'left' },
+  time: { sample: '00:00:00', align: 'left' },
+  offset: { sample: '+00:00', align: 'left' },
+  temperature: { sample: '  0.00', align: 'right' },
+  humidity: { sample: '   00.0', align: 'right' },
+} as const;
+
+/** Stroking the glyphs makes them bold without changing their widths. */
+const ALARM_COLOR = formatColor(PRINT_COLORS.alarm);
+const ALARM_STYLE = `2 Tr ${ALARM_COLOR} rg ${ALARM_COLOR} RG\n`;
+const NORMAL_STYLE = `0 Tr ${formatColor(PRINT_COLORS.ink)} rg\n`;
+const SETUP_OPERATORS = `/table ${FONT_SIZE} Tf ${WORD_SPACING} Tw 0.35 w\n`;
+
+/** Returns the operators that print the readings from `startSeq` to before `endSeq`. */
+type RowsEncoder = (startSeq: number, endSeq: number) => string;
+
+export interface ColumnEdge {
+  column: TableColumn;
+  /** From the start of a row to the edge that `align` names. */
+  x: number;
+  align: 'left' | 'right';
+}
+
+type MeasureText = (text: string) => number;
+
+/** Characters are measured singly, because pdf-lib adds kerning that `TJ` does not apply. */
+function createTextMeasure(font: PDFFont): MeasureText {
+  const measureCharacter = memoize(
+    (text: string) => font.widthOfTextAtSize(text, FONT_SIZE) + (text === ' ' ? WORD_SPACING : 0),
+  );
+  return (text) => [...text].reduce((width, character) => width + measureCharacter(character), 0);
+}
+
+export function listColumnEdges(font: PDFFont): ColumnEdge[] {
+  const measureText = createTextMeasure(font);
+  let left = 0;
+  return (Object.keys(TABLE_COLUMNS) as TableColumn[]).map((column) => {
+    const { sample, align } = TABLE_COLUMNS[column];
+    const x = align === 'left' ? left : left + measureText(sample);
+    left += measureText(`${sample} `);
+    return { column, x, align };
   });
-  const normalStyle = createStyle('tableRegular', PRINT_COLORS.ink);
-  const alarmStyle = createStyle('tableBold', PRINT_COLORS.alarm);
-
-  return (startSeq, endSeq) => {
-    let operators = '';
-    let currentStyle: RowStyle | null = null;
-    for (let seq = startSeq; seq < endSeq; seq += 1) {
-      const limit = findExceededLimit(temperatures, seq) ?? findExceededLimit(humidities, seq);
-      const style = limit === null ? normalStyle : alarmStyle;
-      if (style !== currentStyle) {
-        operators += style.setupOperators;
-        currentStyle = style;
-      }
-      operators += style.encodeRow(seq);
-    }
-    return operators;
-  };
 }
 
 /** Formatting is the main cost without a JIT, so each distinct field is encoded once. */
-function createRowEncoder(table: DataTableContent, font: PDFFont): (seq: number) => string {
+export function createRowsEncoder(table: DataTableContent, font: PDFFont): RowsEncoder {
   const { readings, limits, markers, getOffsetSec } = table;
-  // Characters are measured singly, because pdf-lib adds kerning that `TJ` does not apply.
-  const measureCharacter = memoize((text: string) => font.widthOfTextAtSize(text, FONT_SIZE));
-  const measureText = (text: string): number =>
-    [...text].reduce((width, character) => width + measureCharacter(character), 0);
-  const encodeWord = memoize((word: string) => font.encodeText(word).toString());
+  const measureText = createTextMeasure(font);
+  const encodePadding = (column: TableColumn, text: string): string =>
+    encodeAdvance(measureText(TABLE_COLUMNS[column].sample) - measureText(text));
 
-  function createCellGetter(
-    column: QuantityColumn,
-    formatField: (value: number) => string,
-    endX: number,
-  ): (seq: number) => Cell {
-    const getCell = memoize((value: number): Cell => {
-      const field = formatField(value);
-      const cell = {
-        operands: field === '' ? encodeWord(MISSING_VALUE_TEXT) : `(${field})`,
-        startX: endX - measureText(field || MISSING_VALUE_TEXT),
-        endX,
-      };
-      const limit = findExceededLimit({ ...column, values: Int16Array.of(value) }, 0);
-      if (limit !== null) {
-        cell.operands += encodeAdvance(MARKER_GAP) + encodeWord(markers[limit]);
-        cell.endX += MARKER_GAP + measureText(markers[limit]);
-      }
+  function encodeValue(name: TableColumn, column: QuantityColumn, value: number): string {
+    const field = (name === 'temperature' ? formatTemperatureField : formatHumidityField)(value);
+    const indent = TABLE_COLUMNS[name].sample.replace(/\S/g, '');
+    const padding = encodePadding(name, indent + (field || MISSING_VALUE_TEXT));
+    const cell = indent + padding + (field || MISSING_VALUE_ESCAPE);
+    const limit = findExceededLimit({ ...column, values: Int16Array.of(value) }, 0);
+    if (limit === null) {
       return cell;
-    });
-    return (seq) => getCell(column.values[seq] ?? MISSING_VALUE);
+    }
+    // The marker is printed into the gap, so the position moves back after it.
+    const markerWidth = MARKER_GAP + measureText(markers[limit]);
+    return cell + encodeAdvance(MARKER_GAP) + markers[limit] + encodeAdvance(-markerWidth);
   }
 
-  const getTemperatureCell = createCellGetter(
-    getQuantityColumn(readings, 'temperature', limits),
-    formatTemperatureField,
-    COLUMN_EDGES.temperatureEnd,
+  const temperatures = getQuantityColumn(readings, 'temperature', limits);
+  const humidities = getQuantityColumn(readings, 'humidity', limits);
+  const encodeTemperature = memoize((value: number) =>
+    encodeValue('temperature', temperatures, value),
   );
-  const getHumidityCell = createCellGetter(
-    getQuantityColumn(readings, 'humidity', limits),
-    formatHumidityField,
-    COLUMN_EDGES.humidityEnd,
+  const encodeHumidity = memoize((value: number) => encodeValue('humidity', humidities, value));
+  const encodeNumberPadding = memoize((digitCount: number) =>
+    encodePadding('number', '0'.repeat(digitCount)),
   );
-  const getOffsetCell = memoize((offsetSec: number) => {
+  const encodeDate = memoize((dayStartSec: number) => formatUtcTime(dayStartSec).slice(0, 10));
+  const encodeTime = memoize((timeSec: number) => formatUtcTime(timeSec).slice(11, 19));
+  const encodeOffset = memoize((offsetSec: number) => {
     const text = formatUtcOffset(offsetSec);
-    return { text, endX: COLUMN_EDGES.timeStart + measureText(`0000-00-00 00:00:00 ${text}`) };
+    return encodePadding('offset', text) + text;
   });
-  const formatDate = memoize((dayStartSec: number) => formatUtcTime(dayStartSec).slice(0, 10));
-  const formatTimeOfDay = memoize((timeSec: number) => formatUtcTime(timeSec).slice(11, 19));
-  const digitWidth = measureText('0');
 
-  return (seq) => {
+  function encodeRow(seq: number): string {
     const number = String(seq + 1);
     const timeSec = readings.timesSec[seq] ?? NaN;
     const offsetSec = getOffsetSec(timeSec);
     const localTimeSec = timeSec + offsetSec;
     const dayStartSec = Math.floor(localTimeSec / SECONDS_PER_DAY) * SECONDS_PER_DAY;
-    const offset = getOffsetCell(offsetSec);
-    const temperature = getTemperatureCell(seq);
-    const humidity = getHumidityCell(seq);
     return (
-      `[(${number})${encodeAdvance(COLUMN_EDGES.timeStart - number.length * digitWidth)}` +
-      `(${formatDate(dayStartSec)} ${formatTimeOfDay(localTimeSec - dayStartSec)} ${offset.text})` +
-      `${encodeAdvance(temperature.startX - offset.endX)}${temperature.operands}` +
-      `${encodeAdvance(humidity.startX - temperature.endX)}${humidity.operands}]TJ T*\n`
+      `[(${number}${encodeNumberPadding(number.length)} ${encodeDate(dayStartSec)} ` +
+      `${encodeTime(localTimeSec - dayStartSec)} ${encodeOffset(offsetSec)} ` +
+      `${encodeTemperature(temperatures.values[seq] ?? MISSING_VALUE)} ` +
+      `${encodeHumidity(humidities.values[seq] ?? MISSING_VALUE)})]TJ T*`
     );
+  }
+
+  return (startSeq, endSeq) => {
+    let operators = SETUP_OPERATORS;
+    let currentStyle = '';
+    for (let seq = startSeq; seq < endSeq; seq += 1) {
+      const limit = findExceededLimit(temperatures, seq) ?? findExceededLimit(humidities, seq);
+      const style = limit === null ? NORMAL_STYLE : ALARM_STYLE;
+      if (style !== currentStyle) {
+        operators += ` ${style}`;
+        currentStyle = style;
+      }
+      operators += encodeRow(seq);
+    }
+    return operators;
   };
 }
 
-/** Returns the `TJ` operand that moves the text position right by `distance` points. */
+/** Interrupts the open string of a `TJ` array to move right by `distance` points. */
 function encodeAdvance(distance: number): string {
-  return String(Math.round((-1000 * distance) / FONT_SIZE));
+  const adjustment = Math.round((-1000 * distance) / FONT_SIZE);
+  return adjustment === 0 ? '' : `)${adjustment}(`;
 }

@@ -10,7 +10,7 @@ import { PAGE_HEIGHT, PAGE_WIDTH } from './pageStyle';
 import type { ReportContent } from './reportContent';
 import { embedReportFont, type ReportFontPair } from './reportFont';
 import { drawSummary } from './summaryPage';
-import { createRowsEncoder, type TableFonts } from './tableRows';
+import { createRowsEncoder, listColumnEdges } from './tableRows';
 
 interface WriteOptions {
   fontFiles: Record<keyof ReportFontPair, Uint8Array>;
@@ -38,13 +38,11 @@ export async function writeReport(
     bold: await embedReportFont(document, fontFiles.bold),
   };
   await yieldIfDue();
-  const tableFonts = {
-    tableRegular: document.embedStandardFont(StandardFonts.Helvetica),
-    tableBold: document.embedStandardFont(StandardFonts.HelveticaBold),
-  };
+  // Helvetica takes one byte per character, and its digits are equally wide.
+  const tableFont = document.embedStandardFont(StandardFonts.Helvetica);
   await yieldIfDue();
   const logo = content.logo && (await document.embedPage(content.logo));
-  setInheritedPageEntries(document, { ...fonts, ...tableFonts }, logo?.ref);
+  setInheritedPageEntries(document, { ...fonts, table: tableFont }, logo?.ref);
 
   const readingCount = content.dataTable.readings.timesSec.length;
   const pageCount = 1 + Math.ceil(readingCount / ROWS_PER_PAGE);
@@ -55,7 +53,7 @@ export async function writeReport(
   const frameRef = registerContentStream(document, frameCanvas);
   const getGridRef = memoize((rowCount: number) => {
     const canvas = new PageCanvas(fonts);
-    drawTableGrid(canvas, content.dataTable.columnTitles, rowCount);
+    drawTableGrid(canvas, content.dataTable.columnTitles, listColumnEdges(tableFont), rowCount);
     return registerContentStream(document, canvas);
   });
   await yieldIfDue();
@@ -65,7 +63,7 @@ export async function writeReport(
   drawPageNumber(summaryCanvas, content.formatPageNumber(1, pageCount));
   appendPage(document, [frameRef, registerContentStream(document, summaryCanvas)]);
 
-  const encodeRows = createRowsEncoder(content.dataTable, tableFonts);
+  const encodeRows = createRowsEncoder(content.dataTable, tableFont);
   for (let pageNumber = 2; pageNumber <= pageCount; pageNumber += 1) {
     await yieldIfDue();
     const startSeq = (pageNumber - 2) * ROWS_PER_PAGE;
@@ -105,7 +103,7 @@ async function createDocument(content: ReportContent): Promise<PDFDocument> {
 /** Pages inherit their size and resources from the page tree. */
 function setInheritedPageEntries(
   document: PDFDocument,
-  fonts: ReportFontPair & TableFonts,
+  fonts: Record<string, { ref: PDFRef }>,
   logoRef: PDFRef | undefined,
 ): void {
   const { context } = document;

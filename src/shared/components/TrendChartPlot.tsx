@@ -37,6 +37,8 @@ export const TrendChartPlot = memo(function TrendChartPlot({
     data: (segment.length === 1 ? [...segment, ...segment] : segment).map((point) => ({
       x: getX(point.timeSec),
       value: height - getY(point.value),
+      // By default the library prints each point's x as a label.
+      labelComponent: () => null,
     })),
   }));
   const maxPointCount = Math.max(...dataSet.map(({ data }) => data.length));
@@ -63,7 +65,7 @@ export const TrendChartPlot = memo(function TrendChartPlot({
   );
 
   return (
-    <View style={[styles.plot, { height }]}>
+    <View aria-hidden style={[styles.plot, { height }]}>
       <Svg width={width} height={height} style={StyleSheet.absoluteFill}>
         <Rect y={bandTop} width={width} height={bandBottom - bandTop} fill={colors.successTint} />
         {[bandTop, bandBottom].map((y) => (

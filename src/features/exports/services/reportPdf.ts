@@ -53,7 +53,9 @@ export async function buildReportPdf(
       getOffsetSec,
       columnTitles: {
         number: t('report.table.number'),
+        date: t('report.table.date'),
         time: t('report.table.time'),
+        offset: t('report.table.offset'),
         temperature: t('report.quantities.temperature'),
         humidity: t('report.quantities.humidity'),
       },

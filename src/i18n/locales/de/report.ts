@@ -65,5 +65,12 @@ export const report: typeof english = {
     longest: 'Die {{shownCount}} längsten von {{total}}',
   },
   review: { by: 'Geprüft von', date: 'Datum', decision: 'Entscheidung' },
-  table: { number: 'Nr.', time: 'Ortszeit und UTC-Versatz', low: 'niedrig', high: 'hoch' },
+  table: {
+    number: 'Nr.',
+    date: 'Datum',
+    time: 'Ortszeit',
+    offset: 'UTC',
+    low: 'niedrig',
+    high: 'hoch',
+  },
 };

@@ -62,5 +62,12 @@ export const report = {
     longest: 'The {{shownCount}} longest of {{total}}',
   },
   review: { by: 'Reviewed by', date: 'Date', decision: 'Decision' },
-  table: { number: 'No.', time: 'Local time and UTC offset', low: 'low', high: 'high' },
+  table: {
+    number: 'No.',
+    date: 'Date',
+    time: 'Local time',
+    offset: 'UTC',
+    low: 'low',
+    high: 'high',
+  },
 };
