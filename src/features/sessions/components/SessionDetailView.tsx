@@ -17,8 +17,8 @@ import { RecoveryButtons } from './RecoveryButtons';
 import { SessionFiles } from './SessionFiles';
 import { SessionStateNotice } from './SessionStateNotice';
 import { StatisticsCard } from './StatisticsCard';
-import type { SessionDetail } from '../hooks/useSessionDetail';
 import { useSessionRecovery } from '../hooks/useSessionRecovery';
+import type { SessionDetail } from '../services/sessionDetail';
 
 export function SessionDetailView({
   session,
