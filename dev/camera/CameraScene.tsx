@@ -1,11 +1,11 @@
-import { parseMacLabel } from '@/src/domain/labels';
-import { Button } from '@/src/shared/atoms/Button';
-import { SPACING } from '@/src/shared/theme/tokens';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { type FakeCamera, LIGHT_LEVELS_EV100 } from '@/dev/fakes/FakeCamera';
+import { parseMacLabel } from '@/src/domain/labels';
+import { Button } from '@/src/shared/atoms/Button';
+import { SPACING } from '@/src/shared/theme/tokens';
 
 import { BarcodeDrawing } from './BarcodeDrawing';
 

@@ -1,7 +1,7 @@
-import type { CameraPreviewProps } from '@/src/services/platform/camera';
 import type { ReactElement } from 'react';
 
 import { FakeCamera } from '@/dev/fakes/FakeCamera';
+import type { CameraPreviewProps } from '@/src/services/platform/camera';
 
 import { CameraScene } from './CameraScene';
 

@@ -1,6 +1,7 @@
-import type { Camera, CameraPermission, CameraPreviewProps } from '@/src/services/platform/camera';
 import { useEffect, useEffectEvent } from 'react';
 import { createStore } from 'zustand/vanilla';
+
+import type { Camera, CameraPermission, CameraPreviewProps } from '@/src/services/platform/camera';
 
 /** Exposure values at ISO 100. */
 export const LIGHT_LEVELS_EV100 = { bright: 9, dark: 1 };

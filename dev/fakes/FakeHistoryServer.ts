@@ -1,6 +1,6 @@
+import { getRemoteFileContent, type RemoteShipment } from '@/dev/fixtures/historyData';
 import type { RemoteFile } from '@/src/features/upload-history/services/historyTypes';
 
-import { getRemoteFileContent, type RemoteShipment } from '@/dev/fixtures/historyData';
 
 import type { FakeHttp } from './FakeHttp';
 import { FakeWebSocket } from './FakeWebSocket';

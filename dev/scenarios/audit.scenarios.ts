@@ -1,8 +1,8 @@
-import { ensureInstallation, markEventsMissing } from '@/src/features/audit/services/installations';
 
 import type { FakeServices } from '@/dev/fakes/createFakeServices';
 import { addEvents, addShiftEvents, tamperWithEvents } from '@/dev/fixtures/auditTrail';
 import { addSignedInUser } from '@/dev/fixtures/signedInUser';
+import { ensureInstallation, markEventsMissing } from '@/src/features/audit/services/installations';
 
 import type { Scenario } from './scenario';
 

@@ -1,7 +1,7 @@
-import { signOut } from '@/src/features/auth/services/signOut';
 
 import { handleLogins, OPERATOR } from '@/dev/fixtures/loginHandler';
 import { addSignedInUser } from '@/dev/fixtures/signedInUser';
+import { signOut } from '@/src/features/auth/services/signOut';
 
 import type { Scenario, ScenarioStep } from './scenario';
 

@@ -1,10 +1,10 @@
-import { MS_PER_HOUR } from '@/src/domain/units';
 
 import type { FakeServices } from '@/dev/fakes/createFakeServices';
 import { addFailedSession } from '@/dev/fixtures/completedSession';
 import { addLoggerRow } from '@/dev/fixtures/loggerRow';
 import { addQueuedFile } from '@/dev/fixtures/queuedFile';
 import { addSignedInUser } from '@/dev/fixtures/signedInUser';
+import { MS_PER_HOUR } from '@/src/domain/units';
 
 import type { Scenario } from './scenario';
 

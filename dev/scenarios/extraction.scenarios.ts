@@ -1,5 +1,3 @@
-import { MS_PER_HOUR } from '@/src/domain/units';
-import { sleep } from '@/src/services/platform/clock';
 
 import type { FakeServices } from '@/dev/fakes/createFakeServices';
 import { addBuildingSession, addFailedSession } from '@/dev/fixtures/completedSession';
@@ -9,6 +7,8 @@ import { addSignedInUser } from '@/dev/fixtures/signedInUser';
 import { createTripRecords } from '@/dev/fixtures/tripRecords';
 import type { FakeLoggerSetup } from '@/dev/simulator/FakeLogger';
 import type { LoggerFaults } from '@/dev/simulator/loggerOptions';
+import { MS_PER_HOUR } from '@/src/domain/units';
+import { sleep } from '@/src/services/platform/clock';
 
 import type { Scenario, ScenarioStep } from './scenario';
 

@@ -1,10 +1,10 @@
-import { SECONDS_PER_DAY } from '@/src/domain/units';
-import type { BluetoothStatus } from '@/src/services/platform/bluetoothAccess';
 
 import type { FakeServices } from '@/dev/fakes/createFakeServices';
 import { addLoggerRow, LOGGER_MAC, SHIPMENT_ID } from '@/dev/fixtures/loggerRow';
 import { addSignedInUser } from '@/dev/fixtures/signedInUser';
 import type { FakeLogger } from '@/dev/simulator/FakeLogger';
+import { SECONDS_PER_DAY } from '@/src/domain/units';
+import type { BluetoothStatus } from '@/src/services/platform/bluetoothAccess';
 
 import type { Scenario, ScenarioStep } from './scenario';
 

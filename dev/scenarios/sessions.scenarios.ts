@@ -1,3 +1,11 @@
+import type { FakeServices } from '@/dev/fakes/createFakeServices';
+import {
+  addBuildingSession,
+  addCompletedSession,
+  addFailedSession,
+} from '@/dev/fixtures/completedSession';
+import { addSignedInUser } from '@/dev/fixtures/signedInUser';
+import { getChilledTemperatureC } from '@/dev/fixtures/tripRecords';
 import { LIMIT_PRESETS } from '@/src/domain/limits';
 import { MS_PER_DAY, MS_PER_HOUR, MS_PER_SECOND } from '@/src/domain/units';
 import { buildPartialFiles } from '@/src/features/exports/services/buildSessionFiles';
@@ -7,14 +15,6 @@ import {
 } from '@/src/features/exports/services/exportFileRows';
 import type { SessionRow } from '@/src/services/db/schema/sessions';
 
-import type { FakeServices } from '@/dev/fakes/createFakeServices';
-import {
-  addBuildingSession,
-  addCompletedSession,
-  addFailedSession,
-} from '@/dev/fixtures/completedSession';
-import { addSignedInUser } from '@/dev/fixtures/signedInUser';
-import { getChilledTemperatureC } from '@/dev/fixtures/tripRecords';
 
 import type { Scenario, ScenarioStep } from './scenario';
 

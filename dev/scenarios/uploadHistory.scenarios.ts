@@ -1,4 +1,3 @@
-import { fetchShipmentPage } from '@/src/features/upload-history/services/historyRequests';
 
 import type { FakeServices } from '@/dev/fakes/createFakeServices';
 import { FakeHistoryServer } from '@/dev/fakes/FakeHistoryServer';
@@ -10,6 +9,7 @@ import {
   type RemoteShipment,
 } from '@/dev/fixtures/historyData';
 import { addSignedInUser } from '@/dev/fixtures/signedInUser';
+import { fetchShipmentPage } from '@/src/features/upload-history/services/historyRequests';
 
 import type { Scenario } from './scenario';
 

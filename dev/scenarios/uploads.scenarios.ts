@@ -1,9 +1,9 @@
-import { MS_PER_MINUTE } from '@/src/domain/units';
 
 import type { FakeServices } from '@/dev/fakes/createFakeServices';
 import { FakeUploadServer, respondWithError, stallUpload } from '@/dev/fakes/FakeUploadServer';
 import { addQueuedFile } from '@/dev/fixtures/queuedFile';
 import { addSignedInUser } from '@/dev/fixtures/signedInUser';
+import { MS_PER_MINUTE } from '@/src/domain/units';
 
 import type { Scenario } from './scenario';
 

@@ -1,8 +1,9 @@
-import { MISSING_TIME_SEC } from '@/src/domain/readings';
-import { MS_PER_SECOND } from '@/src/domain/units';
 import { z } from 'zod';
 
 import type { SimulatedReading } from '@/dev/simulator/loggerMemory';
+import { MISSING_TIME_SEC } from '@/src/domain/readings';
+import { MS_PER_SECOND } from '@/src/domain/units';
+
 
 import { InputError } from './InputError';
 import { parseReadingsTable, type TableRow } from './readingsTable';

@@ -1,3 +1,10 @@
+import type { FakeServices } from '@/dev/fakes/createFakeServices';
+import { createNodeServices } from '@/dev/fakes/createNodeServices';
+import { FakeClock } from '@/dev/fakes/FakeClock';
+import { addSignedInUser } from '@/dev/fixtures/signedInUser';
+import { applyFaultPreset } from '@/dev/simulator/faultPresets';
+import type { SimulatedReading } from '@/dev/simulator/loggerMemory';
+import { DEFAULT_OPTIONS } from '@/dev/simulator/loggerOptions';
 import { parseMacLabel, parseShipmentLabel } from '@/src/domain/labels';
 import { MS_PER_SECOND } from '@/src/domain/units';
 import { extractLogger } from '@/src/features/extraction/services/extractLogger';
@@ -6,13 +13,6 @@ import { listSessions } from '@/src/features/sessions/services/listSessions';
 import { loadSettings } from '@/src/features/settings/services/settingsStore';
 import type { SessionRow } from '@/src/services/db/schema/sessions';
 
-import type { FakeServices } from '@/dev/fakes/createFakeServices';
-import { createNodeServices } from '@/dev/fakes/createNodeServices';
-import { FakeClock } from '@/dev/fakes/FakeClock';
-import { addSignedInUser } from '@/dev/fixtures/signedInUser';
-import { applyFaultPreset } from '@/dev/simulator/faultPresets';
-import type { SimulatedReading } from '@/dev/simulator/loggerMemory';
-import { DEFAULT_OPTIONS } from '@/dev/simulator/loggerOptions';
 
 import type { CommandOptions } from './commandOptions';
 import { DEFAULT_START_SEC } from './parseReadings';

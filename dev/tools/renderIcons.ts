@@ -1,8 +1,9 @@
 // Renders the app icons in assets/: node dev/tools/runTypeScript.mjs dev/tools/renderIcons.ts
 import { writeFileSync } from 'node:fs';
 
-import { BRAND_MARK } from '@/src/domain/brandMark';
 import { Resvg } from '@resvg/resvg-js';
+
+import { BRAND_MARK } from '@/src/domain/brandMark';
 
 const { size, tile, trace, dot } = BRAND_MARK;
 

@@ -2,6 +2,7 @@
 // Bundles FILE first, because Node resolves neither the "@/" alias nor imported .sql files.
 import { spawnSync } from 'node:child_process';
 import { rmSync } from 'node:fs';
+
 import { build } from 'esbuild';
 
 const commandArguments = process.argv.slice(2);

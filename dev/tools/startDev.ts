@@ -10,13 +10,11 @@ import {
   prepareDatabase,
 } from './serverEnvironment';
 
-const {
-  // The test logins are public, so the API listens on loopback unless this opens it.
-  DEV_API_HOST = '127.0.0.1',
-  DEV_API_PORT = '8000',
-  DEV_APP_PORT = '8081',
-  DEV_MAIL_PORT = '1025',
-} = process.env;
+// The test logins are public, so the API listens on loopback unless this opens it.
+const DEV_API_HOST = process.env.DEV_API_HOST ?? '127.0.0.1';
+const DEV_API_PORT = process.env.DEV_API_PORT ?? '8000';
+const DEV_APP_PORT = process.env.DEV_APP_PORT ?? '8081';
+const DEV_MAIL_PORT = process.env.DEV_MAIL_PORT ?? '1025';
 
 function listServerCommands(python: string): { name: string; command: string }[] {
   const moduleByName = {
