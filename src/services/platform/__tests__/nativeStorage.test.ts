@@ -23,6 +23,7 @@ jest.mock('expo-secure-store', () => ({
 }));
 
 const { containerPath } = jest.requireMock('expo-file-system');
+const { openStatements } = jest.requireMock('expo-sqlite');
 const PRIVATE_DIRECTORY = Platform.select({
   ios: 'Library/Application Support/Coldtrail',
   android: 'Documents/Coldtrail',
@@ -70,6 +71,20 @@ test.each([
   const database = await openNativeDatabase();
 
   expect(database.values(sql.raw(`PRAGMA ${pragma}`))).toEqual([[expectedValue]]);
+});
+
+test('a query leaves no native statement open', async () => {
+  const database = await openNativeDatabase();
+
+  expect(database.get(sql`SELECT ${7} AS value`)).toEqual({ value: 7 });
+  expect(openStatements.size).toBe(0);
+});
+
+test('a failed query leaves no native statement open', async () => {
+  const database = await openNativeDatabase();
+
+  expect(() => database.run(sql`INSERT INTO audit_events DEFAULT VALUES`)).toThrow();
+  expect(openStatements.size).toBe(0);
 });
 
 test('a secret is stored so that a locked phone can read it', async () => {
