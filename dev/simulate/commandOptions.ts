@@ -1,7 +1,6 @@
 import { resolve } from 'node:path';
 import { parseArgs } from 'node:util';
 
-
 import { LOGGER_LABEL, SHIPMENT_ID } from '@/dev/fixtures/loggerRow';
 import { FAULT_PRESET_NAMES, type FaultPresetName } from '@/dev/simulator/faultPresets';
 import { INTERVALS_SEC } from '@/src/domain/intervals';

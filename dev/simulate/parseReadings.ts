@@ -4,7 +4,6 @@ import type { SimulatedReading } from '@/dev/simulator/loggerMemory';
 import { MISSING_TIME_SEC } from '@/src/domain/readings';
 import { MS_PER_SECOND } from '@/src/domain/units';
 
-
 import { InputError } from './InputError';
 import { parseReadingsTable, type TableRow } from './readingsTable';
 
@@ -52,9 +51,18 @@ function parseValue(row: TableRow, column: Column): number | null {
   return Number(text);
 }
 
+/** Rewrites the ISO 8601 forms that `Date.parse` lacks: the basic format and an offset in hours. */
+function normalizeIsoTime(text: string): string {
+  return text
+    .toUpperCase()
+    .replace(' ', 'T')
+    .replace(/^(\d{4})(\d\d)(\d\d)T(\d\d)(\d\d)(\d\d)/, '$1-$2-$3T$4:$5:$6')
+    .replace(/T.+[+-]\d\d$/, '$&:00');
+}
+
 /** A time without an offset is local time, as in ISO 8601. */
 function parseTimeSec(row: TableRow, column: Column): number {
-  const text = (row.cells[column.index] ?? '').toUpperCase().replace(' ', 'T');
+  const text = normalizeIsoTime(row.cells[column.index] ?? '');
   const timeSec = Math.floor(Date.parse(text) / MS_PER_SECOND);
   // Date.parse alone would accept 30 February and formats other than ISO 8601.
   const isIsoTime = localTimeSchema.safeParse(text.replace(/(Z|[+-]\d\d:?\d\d)$/, '')).success;

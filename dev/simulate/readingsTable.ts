@@ -42,21 +42,10 @@ function isHeader(row: TableRow): boolean {
   return REQUIRED_COLUMNS.every((name) => getColumnNames(row).includes(name));
 }
 
-function hasContent({ cells }: TableRow): boolean {
-  return cells.some((cell) => cell !== '');
-}
-
-/**
- * If the two values are the only columns, a lone delimiter between readings is a reading with two
- * sensor faults. Every other row without content is blank.
- */
-function dropBlankRows(rows: TableRow[], columnCount: number): TableRow[] {
-  if (columnCount > REQUIRED_COLUMNS.length) {
-    return rows.filter(hasContent);
-  }
-  return rows
-    .slice(0, rows.findLastIndex(hasContent) + 1)
-    .filter((row) => hasContent(row) || row.cells.length > 1);
+/** Without a `timestamp` column, a row of delimiters alone is a reading with two sensor faults. */
+function isBlankRow({ cells }: TableRow, columnNames: string[]): boolean {
+  const isEmpty = cells.every((cell) => cell === '');
+  return isEmpty && (cells.length === 1 || columnNames.includes('timestamp'));
 }
 
 function assertRowShape({ lineNumber, cells, hasQuoteError }: TableRow, columnCount: number): void {
@@ -80,7 +69,9 @@ export function parseReadingsTable(text: string): ReadingsTable {
     if (header !== undefined) {
       const columnNames = getColumnNames(header);
       const columnCount = columnNames.findLastIndex((name) => name !== '') + 1;
-      const rows = dropBlankRows(allRows.slice(allRows.indexOf(header) + 1), columnCount);
+      const rows = allRows
+        .slice(allRows.indexOf(header) + 1)
+        .filter((row) => !isBlankRow(row, columnNames));
       rows.forEach((row) => assertRowShape(row, columnCount));
       return { columnNames, rows };
     }

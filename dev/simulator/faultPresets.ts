@@ -30,6 +30,8 @@ export function applyFaultPreset(logger: FakeLogger, name: FaultPresetName): voi
       break;
     case 'response-timeout':
       faults.silentAtFraction = 0.5;
+      // An empty logger receives no read that could pass the fraction.
+      faults.isSilent = logger.memory.records.length === 0;
       break;
   }
 }

@@ -11,7 +11,7 @@ test.each([
   ['semicolons and decimal commas', 'temperature_c;humidity_rh\n4,5;55,3\n-18,25;80'],
   ['quoted decimal commas', 'temperature_c,humidity_rh\n"4,5","55,3"\n"-18,25",80'],
   ['reordered and padded headers', ' Humidity_RH ,note, temperature_c\n55.3,a,4.5\n80,,-18.25'],
-  ['blank rows', 'temperature_c,humidity_rh\n\n4.5,55.3\n \n-18.25,80\n,\n\n'],
+  ['blank rows', 'temperature_c,humidity_rh\n\n4.5,55.3\n \n-18.25,80\n\n'],
   [
     'a title above the header',
     'Trip 7, reefer\n\ntemperature_c\thumidity_rh\n4.5\t55.3\n-18.25\t80',
@@ -19,6 +19,10 @@ test.each([
   [
     'timestamps with offsets',
     'timestamp,temperature_c,humidity_rh\n2026-01-01T01:00+01:00,4.5,55.3\n,,\n2026-01-01 00:01:00Z,-18.25,80',
+  ],
+  [
+    'an offset in hours and the basic format',
+    'timestamp,temperature_c,humidity_rh\n2025-12-31 19:00:00-05,4.5,55.3\n20260101T000100Z,-18.25,80',
   ],
 ])('%s gives the same readings', (_name, text) => {
   expect(parseReadings(text, 60)).toEqual(EXPECTED_READINGS);
@@ -30,6 +34,13 @@ test('an empty value is a sensor fault', () => {
     { temperatureC: null, humidityRh: null },
     { temperatureC: 4, humidityRh: null },
   ]);
+});
+
+test.each([
+  ['the last row', 'temperature_c,humidity_rh\n4,50\n,\n'],
+  ['a row with other columns', 'note,temperature_c,humidity_rh\n,4,50\n,,\n'],
+])('two sensor faults in %s are a reading', (_name, text) => {
+  expect(parseReadings(text, 60)[1]).toMatchObject({ temperatureC: null, humidityRh: null });
 });
 
 test.each([
