@@ -16,6 +16,8 @@ export interface Trip {
   /** The times as the logger stored them. */
   loggerTimesSec: Float64Array;
   timing: TripTiming;
+  /** When the logger was registered or received on this phone. It was recording by then. */
+  listedAtSec: number;
   /** True if the readings come from a failed session. */
   isPartial: boolean;
 }
@@ -39,15 +41,17 @@ function isEdgeGap(gapSec: number, intervalSec: number, toleranceSec: number): b
   return gapSec > MAX_EDGE_GAP_INTERVALS * intervalSec && gapSec > toleranceSec;
 }
 
-function hasLeadingGap({ readings, timing }: Trip): boolean {
+function hasLeadingGap({ readings, timing, listedAtSec }: Trip): boolean {
   const firstTimeSec = readings.timesSec[0];
   if (firstTimeSec === undefined) {
     return false;
   }
-  if (timing.deployedAtSec === null) {
-    return timing.expectedCount >= NOMINAL_RECORD_CAPACITY;
-  }
-  return isEdgeGap(firstTimeSec - timing.deployedAtSec, timing.intervalSec, CLOCK_TOLERANCE_SEC);
+  const { deployedAtSec, expectedCount, intervalSec } = timing;
+  const mayHaveWrapped = deployedAtSec === null && expectedCount >= NOMINAL_RECORD_CAPACITY;
+  const latestStartSec = deployedAtSec ?? listedAtSec;
+  return (
+    mayHaveWrapped || isEdgeGap(firstTimeSec - latestStartSec, intervalSec, CLOCK_TOLERANCE_SEC)
+  );
 }
 
 function hasTrailingGap({ readings, loggerTimesSec, timing }: Trip): boolean {

@@ -18,6 +18,11 @@ function corruptChunk(services, session, startSeq) {
   services.files.contents.get(`sessions/${session.id}/chunks/${startSeq}.bin`).fill(0);
 }
 
+/** Returns the temperature and humidity of each line. */
+function listCsvValues(csv) {
+  return csv.split('\n').map((line) => line.split(',').slice(2));
+}
+
 test('Resume continues the same session from its last record', async () => {
   const { services, device, extract, extractUntilFailure, expectedCsv } =
     await createExtractionFixture(1000);
@@ -93,6 +98,19 @@ describe('a memory that changes', () => {
     const { services, device, extract, expectedCsv } = await createExtractionFixture(1000, setup);
     const session = await extract({ onProgress: runOnceAtCount(399, () => device.recordTrip(1)) });
     expect(await readCsv(services, session)).toBe(expectedCsv);
+  });
+
+  test('a full logger whose clock restarted is extracted while it keeps recording', async () => {
+    const { services, clock, device, row, extract } = await createExtractionFixture(1000, {
+      capacity: 1000,
+    });
+    device.replaceBattery();
+    device.recordTrip(700);
+    await clock.advance(700 * 300_000);
+    const expectedValues = listCsvValues(formatExpectedCsv(row.id, device.memory.records));
+    const session = await extract({ onProgress: runOnceAtCount(399, () => device.recordTrip(1)) });
+
+    expect(listCsvValues(await readCsv(services, session))).toEqual(expectedValues);
   });
 
   test.each([

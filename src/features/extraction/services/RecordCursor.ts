@@ -7,6 +7,9 @@ import type { Logger, RecordPage } from '@/src/services/logger/logger';
 import { createMalformedReplyError } from '@/src/services/logger/loggerErrors';
 import type { PlatformServices } from '@/src/services/platform/platformServices';
 
+/** Fits into one page. A larger shift that the search by time misses costs a full download. */
+const MAX_BACKWARD_SEARCH_COUNT = 64;
+
 /**
  * A transfer's position in the logger's memory. Records carry no sequence number and a full memory
  * may shift its indexes, so each page is requested from the last received record, and must start with it.
@@ -77,13 +80,26 @@ export class RecordCursor {
       if (isSameRecord(records[0], lastRecord)) {
         return { records: records.slice(1), isLastPage };
       }
-      this.lastRecordIndex = await findRecordIndex(logger, lastRecord);
+      this.lastRecordIndex = await findRecordIndex(logger, lastRecord, this.lastRecordIndex);
     }
   }
 }
 
-/** A binary search by time. If times run backwards it can miss, which costs a full download. */
-async function findRecordIndex(logger: Logger, target: LoggerRecord): Promise<number> {
+async function findRecordIndex(
+  logger: Logger,
+  target: LoggerRecord,
+  previousIndex: number,
+): Promise<number> {
+  const index =
+    (await searchByTime(logger, target)) ?? (await searchBackwards(logger, target, previousIndex));
+  if (index === null) {
+    throw createMemoryChangedError(`Record ${formatRecordHex(target)} is no longer in the logger`);
+  }
+  return index;
+}
+
+/** A binary search. It can miss if times run backwards or the indexes shift meanwhile. */
+async function searchByTime(logger: Logger, target: LoggerRecord): Promise<number | null> {
   let lowIndex = 0;
   let highIndex = (await logger.readStatus()).recordCount - 1;
   // Index 0 comes first, because reading it lets the driver notice a new base index.
@@ -100,7 +116,19 @@ async function findRecordIndex(logger: Logger, target: LoggerRecord): Promise<nu
     }
     index = Math.floor((lowIndex + highIndex) / 2);
   }
-  throw createMemoryChangedError(`Record ${formatRecordHex(target)} is no longer in the logger`);
+  return null;
+}
+
+/** A wrap only lowers indexes, so a small shift is found without comparing times. */
+async function searchBackwards(
+  logger: Logger,
+  target: LoggerRecord,
+  previousIndex: number,
+): Promise<number | null> {
+  const startIndex = Math.max(0, previousIndex - MAX_BACKWARD_SEARCH_COUNT);
+  const { records } = await logger.readRecords(startIndex, MAX_BACKWARD_SEARCH_COUNT + 1);
+  const offset = records.findLastIndex((record) => isSameRecord(record, target));
+  return offset === -1 ? null : startIndex + offset;
 }
 
 function isSameRecord(record: LoggerRecord | undefined, other: LoggerRecord): boolean {

@@ -1,5 +1,5 @@
 import type { Actor } from '@/src/domain/auditEvent';
-import { hasErrorCode, toAppError } from '@/src/domain/errors';
+import { AppError, hasErrorCode, toAppError } from '@/src/domain/errors';
 import {
   type ExtractionProgress,
   INITIAL_PROGRESS,
@@ -51,9 +51,13 @@ export async function extractLogger(
   loggerId: string,
   { signal, onProgress }: ExtractOptions,
 ): Promise<SessionRow> {
+  const loggerRow = getLogger(services, loggerId);
+  if (loggerRow.status === 'Removed') {
+    throw new AppError('loggerNotListed', `Logger row ${loggerId} has the status Removed`);
+  }
   let progress = INITIAL_PROGRESS;
   const context: ExtractionContext = {
-    loggerRow: getLogger(services, loggerId),
+    loggerRow,
     actor: requireCurrentUser(services),
     signal,
     updateProgress(patch) {
@@ -62,7 +66,7 @@ export async function extractLogger(
     },
   };
 
-  return runWithLoggerLock(services, context.loggerRow.mac, async () => {
+  return runWithLoggerLock(services, loggerRow.mac, async () => {
     try {
       return await runExtraction(services, context);
     } catch (error) {

@@ -1,4 +1,5 @@
 import { LOGGER_MAC } from '@/dev/fixtures/loggerRow';
+import type { RawRecord } from '@/dev/simulator/loggerMemory';
 import { extractLogger } from '@/src/features/extraction/services/extractLogger';
 
 import { createPhoneWithLogger, listEvents } from './testSetup';
@@ -97,6 +98,22 @@ test('does not pass readings that were recorded after the clock restarted', asyn
   const { device, runRegister, recordReadings } = await createPhoneAfterExtraction();
   device.replaceBattery();
   await recordReadings(50);
+
+  await expect(runRegister({ shouldReplace: true })).rejects.toMatchObject({
+    code: 'eraseNotConfirmed',
+  });
+});
+
+test('does not pass on a blank last record, which has no time to compare', async () => {
+  const { services, clock, device, runRegister, recordReadings } = await createPhoneWithLogger();
+  const blankRecord: RawRecord = [0xffff_ffff, -1, -1];
+  const { id } = await runRegister();
+  await recordReadings(10);
+  device.memory.records.push(blankRecord);
+  const { signal } = new AbortController();
+  await clock.runUntilSettled(extractLogger(services, id, { signal }));
+  await recordReadings(100);
+  device.memory.records.push(blankRecord);
 
   await expect(runRegister({ shouldReplace: true })).rejects.toMatchObject({
     code: 'eraseNotConfirmed',

@@ -1,5 +1,5 @@
 import { AppError } from '@/src/domain/errors';
-import type { LoggerRecord } from '@/src/domain/readings';
+import { type LoggerRecord, MISSING_TIME_SEC } from '@/src/domain/readings';
 import { formatRecordHex } from '@/src/domain/recordCodec';
 import { SECONDS_PER_HOUR } from '@/src/domain/units';
 import { listIntactExtractions } from '@/src/features/sessions/services/intactExtraction';
@@ -32,8 +32,8 @@ export async function findUnsavedReadings(
   const { timeSec: lastTimeSec } = await readRecord(logger, recordCount - 1);
   const savedUntilSec = await findSavedUntilSec(services, mac, formatRecordHex(firstRecord));
 
-  // A last record that is older than the extraction means that the clock has restarted since.
-  if (savedUntilSec === null || lastTimeSec < savedUntilSec) {
+  // A blank last record has no time. One older than the extraction follows a clock restart.
+  if (savedUntilSec === null || lastTimeSec === MISSING_TIME_SEC || lastTimeSec < savedUntilSec) {
     return { count: recordCount, firstTimeSec: firstRecord.timeSec, lastTimeSec };
   }
   if (lastTimeSec - savedUntilSec <= MAX_UNSAVED_DURATION_SEC) {

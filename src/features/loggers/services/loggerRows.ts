@@ -1,6 +1,7 @@
-import { and, count, desc, eq, or, type SQL, sql } from 'drizzle-orm';
+import { and, count, desc, eq, sql } from 'drizzle-orm';
 
 import { AppError } from '@/src/domain/errors';
+import { buildSearchCondition } from '@/src/features/sessions/services/searchCondition';
 import { type LoggerRow, loggers } from '@/src/services/db/schema/loggers';
 import { runTransaction } from '@/src/services/db/transactions';
 import type { PlatformServices } from '@/src/services/platform/platformServices';
@@ -37,7 +38,7 @@ export function listActiveLoggers(
   return services.database
     .select()
     .from(loggers)
-    .where(and(IS_ACTIVE, buildSearchCondition(search)))
+    .where(and(IS_ACTIVE, buildSearchCondition(loggers, search)))
     .orderBy(desc(loggers.registeredAt))
     .limit(limit)
     .all();
@@ -47,7 +48,7 @@ export function countActiveLoggers(services: PlatformServices, search = ''): num
   const row = services.database
     .select({ rowCount: count() })
     .from(loggers)
-    .where(and(IS_ACTIVE, buildSearchCondition(search)))
+    .where(and(IS_ACTIVE, buildSearchCondition(loggers, search)))
     .get();
   return row?.rowCount ?? 0;
 }
@@ -120,17 +121,4 @@ export function markAllLoggersUnsynced(services: PlatformServices): void {
   runTransaction(services, () => {
     services.database.update(loggers).set({ syncedRevision: 0 }).run();
   });
-}
-
-/** Matches a part of the shipment ID, or a part of the MAC with any separators. */
-function buildSearchCondition(search: string): SQL | undefined {
-  const term = search.replace(/\s/g, '').toUpperCase();
-  if (term === '') {
-    return undefined;
-  }
-  const macDigits = term.replace(/[:-]/g, '');
-  return or(
-    sql`instr(${loggers.shipmentId}, ${term}) > 0`,
-    sql`instr(replace(${loggers.mac}, ':', ''), ${macDigits}) > 0`,
-  );
 }

@@ -112,7 +112,9 @@ function findListedTrip(
     logger?.shipmentId === trip.shipmentId &&
     logger.deployedAt === trip.deployedAt &&
     areLimitsEqual(logger.limits, trip.limits);
-  return isSameTrip ? logger : null;
+  // Without a registration, nothing tells an extracted trip from the next one with the same ID.
+  const mayBeNextTrip = logger?.deployedAt === null && logger.lastExtractedAt !== null;
+  return isSameTrip && !mayBeNextTrip ? logger : null;
 }
 
 async function readLogger(

@@ -44,6 +44,7 @@ describe('listSessions', () => {
     [{ filter: 'notInLimits' }, ['SEA-1']],
     [{ filter: 'notUploaded' }, ['AIR-2']],
     [{ search: ' air ' }, ['AIR-2']],
+    [{ search: 'se a' }, ['SEA-1']],
     [{ search: 'aa-01' }, ['SEA-1']],
     [{ search: '%' }, []],
   ])('%j lists %j', (query, expected) => {
@@ -56,6 +57,11 @@ describe('findResumableSession', () => {
     ['has readings', { receivedCount: 200 }, true],
     ['has no readings', { receivedCount: 0 }, false],
     ['lost its records', { receivedCount: 200, session: { error: 'loggerMemoryChanged' } }, false],
+    [
+      'cannot rebuild its CSV',
+      { receivedCount: 200, session: { state: 'Building', error: 'csvMismatch' } },
+      false,
+    ],
     ['was cancelled', { receivedCount: 200, session: { state: 'Cancelled' } }, false],
   ])('for a stopped session that %s', async (_name, fixture, isExpected) => {
     const session = await addFailedSession(services, fixture);

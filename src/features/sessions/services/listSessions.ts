@@ -1,10 +1,10 @@
-import { and, inArray, or, type SQL, sql } from 'drizzle-orm';
+import { and, desc, inArray, type SQL, sql } from 'drizzle-orm';
 
 import { type ExportFileRow, exportFiles } from '@/src/services/db/schema/exportFiles';
 import { type SessionRow, sessions } from '@/src/services/db/schema/sessions';
 import type { PlatformServices } from '@/src/services/platform/platformServices';
 
-import { NEWEST_SESSION_FIRST } from './sessionRows';
+import { buildSearchCondition } from './searchCondition';
 
 export type SessionFilter = 'all' | 'notInLimits' | 'notUploaded';
 
@@ -28,18 +28,6 @@ const FILTER_CONDITIONS: Record<SessionFilter, SQL | undefined> = {
   )`,
 };
 
-/** Matches part of a shipment ID, or part of a MAC with any separators. */
-function buildSearchCondition(search: string): SQL | undefined {
-  const text = search.trim().toUpperCase();
-  if (text === '') {
-    return undefined;
-  }
-  return or(
-    sql`instr(upper(${sessions.shipmentId}), ${text}) > 0`,
-    sql`instr(replace(${sessions.mac}, ':', ''), ${text.replace(/[\s:-]/g, '')}) > 0`,
-  );
-}
-
 /** Returns the newest sessions first. */
 export function listSessions(
   services: PlatformServices,
@@ -48,8 +36,9 @@ export function listSessions(
   const rows = services.database
     .select()
     .from(sessions)
-    .where(and(FILTER_CONDITIONS[filter], buildSearchCondition(search)))
-    .orderBy(...NEWEST_SESSION_FIRST)
+    .where(and(FILTER_CONDITIONS[filter], buildSearchCondition(sessions, search)))
+    // The row id orders sessions that started in the same millisecond.
+    .orderBy(desc(sessions.startedAt), desc(sql`rowid`))
     .limit(limit)
     .all();
   const sessionIds = rows.map((session) => session.id);

@@ -1,4 +1,4 @@
-import { eq } from 'drizzle-orm';
+import { desc, eq, sql } from 'drizzle-orm';
 import { v4 as createUuid } from 'uuid';
 
 import type { Actor } from '@/src/domain/auditEvent';
@@ -15,11 +15,13 @@ import {
   truncateProgress,
   writeChunk,
 } from './chunks';
-import { getSession, NEWEST_SESSION_FIRST } from './sessionRows';
+import { getSession } from './sessionRows';
+import { clearSessionSummary, EMPTY_SUMMARY } from './sessionSummary';
 
 function isResumable({ state, receivedCount, error }: SessionRow): boolean {
   const canContinueTransfer = receivedCount > 0 && error !== 'loggerMemoryChanged';
-  return state === 'Building' || (state === 'Failed' && canContinueTransfer);
+  const canContinueBuild = error !== 'csvMismatch';
+  return (state === 'Building' && canContinueBuild) || (state === 'Failed' && canContinueTransfer);
 }
 
 /**
@@ -34,19 +36,20 @@ export function findResumableSession(
     .select()
     .from(sessions)
     .where(eq(sessions.loggerId, loggerId))
-    .orderBy(...NEWEST_SESSION_FIRST)
+    // Insertion order, because `startedAt` runs backwards if the phone's clock is set back.
+    .orderBy(desc(sql`rowid`))
     .limit(1)
     .get();
   return session !== undefined && isResumable(session) ? session : null;
 }
 
-function hasPartialFiles(services: PlatformServices, session: SessionRow): boolean {
+function hasFiles(services: PlatformServices, session: SessionRow): boolean {
   const file = services.database
     .select({ id: exportFiles.id })
     .from(exportFiles)
     .where(eq(exportFiles.sessionId, session.id))
     .get();
-  return file !== undefined && session.warnings.includes('partialTransfer');
+  return file !== undefined;
 }
 
 async function copyToNewSession(
@@ -59,17 +62,11 @@ async function copyToNewSession(
   const session: SessionRow = {
     ...source,
     ...truncateProgress(source, intactCount),
+    ...EMPTY_SUMMARY,
     id: createUuid(),
     userId: actor.id,
     userEmail: actor.email,
     startedAt: getIsoTime(services.clock),
-    firstReadingAt: null,
-    lastReadingAt: null,
-    stats: null,
-    limitStatus: null,
-    warnings: [],
-    excursionTotals: null,
-    longestExcursions: [],
     unfinishedPdfBuildCount: 0,
     revision: 1,
     syncedRevision: 0,
@@ -96,7 +93,10 @@ export async function prepareResume(
   session: SessionRow,
   actor: Actor,
 ): Promise<SessionRow> {
-  if (hasPartialFiles(services, session)) {
+  if (!hasFiles(services, session)) {
+    // An export that failed has left the summary of the readings that it saw.
+    clearSessionSummary(services, session.id);
+  } else if (session.warnings.includes('partialTransfer')) {
     return copyToNewSession(services, session, actor);
   }
   await discardCorruptChunks(services, session.id);

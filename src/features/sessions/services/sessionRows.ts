@@ -1,4 +1,4 @@
-import { and, count, desc, eq, inArray, sql } from 'drizzle-orm';
+import { and, count, eq, inArray, sql } from 'drizzle-orm';
 import { v4 as createUuid } from 'uuid';
 
 import type { Actor } from '@/src/domain/auditEvent';
@@ -16,9 +16,6 @@ interface NewSession {
 }
 
 type SessionPatch = Partial<Omit<SessionRow, 'id' | 'revision' | 'syncedRevision'>>;
-
-/** The row id orders sessions that started in the same millisecond. */
-export const NEWEST_SESSION_FIRST = [desc(sessions.startedAt), desc(sql`${sessions}.rowid`)];
 
 /** A running transfer changes with every page, so it is synced once it has ended. */
 const IS_UNSYNCED = and(

@@ -11,6 +11,16 @@ import { updateSession } from './sessionRows';
 
 type SessionChartSeries = Record<Quantity, ChartSeries>;
 
+export const EMPTY_SUMMARY = {
+  firstReadingAt: null,
+  lastReadingAt: null,
+  stats: null,
+  limitStatus: null,
+  warnings: [],
+  excursionTotals: null,
+  longestExcursions: [],
+} satisfies Partial<SessionRow>;
+
 export function saveSessionSummary(
   services: PlatformServices,
   sessionId: string,
@@ -25,6 +35,13 @@ export function saveSessionSummary(
       .run();
     const longestExcursions = selectLongestExcursions(excursions);
     return updateSession(services, sessionId, { ...summary, longestExcursions });
+  });
+}
+
+export function clearSessionSummary(services: PlatformServices, sessionId: string): void {
+  runTransaction(services, () => {
+    services.database.delete(sessionCharts).where(eq(sessionCharts.sessionId, sessionId)).run();
+    updateSession(services, sessionId, EMPTY_SUMMARY);
   });
 }
 

@@ -1,7 +1,10 @@
+import { eq } from 'drizzle-orm';
+
 import { type LoggerRecord, type Readings, sliceRecords } from '@/src/domain/readings';
 import { estimateTimes, type TripTiming } from '@/src/domain/timeEstimation';
 import { MS_PER_SECOND } from '@/src/domain/units';
 import type { Trip } from '@/src/domain/warnings';
+import { loggers } from '@/src/services/db/schema/loggers';
 import type { SessionRow } from '@/src/services/db/schema/sessions';
 import type { PlatformServices } from '@/src/services/platform/platformServices';
 
@@ -11,13 +14,24 @@ export interface ReadingRow extends LoggerRecord {
   seq: number;
 }
 
+function parseTimeSec(isoTime: string): number {
+  return Math.floor(Date.parse(isoTime) / MS_PER_SECOND);
+}
+
+function getListedAtSec(services: PlatformServices, loggerId: string): number {
+  const logger = services.database.select().from(loggers).where(eq(loggers.id, loggerId)).get();
+  if (logger === undefined) {
+    throw new Error(`No logger row has the id ${loggerId}`);
+  }
+  return parseTimeSec(logger.registeredAt);
+}
+
 function getTripTiming(session: SessionRow): TripTiming {
   const { intervalSec, loggerClockSec, phoneClockSec, expectedCount, deployedAt } = session;
   if (loggerClockSec === null || phoneClockSec === null) {
     throw new Error(`Session ${session.id} has no loggerClockSec or phoneClockSec`);
   }
-  const deployedAtSec =
-    deployedAt === null ? null : Math.floor(Date.parse(deployedAt) / MS_PER_SECOND);
+  const deployedAtSec = deployedAt === null ? null : parseTimeSec(deployedAt);
   return { intervalSec, loggerClockSec, phoneClockSec, expectedCount, deployedAtSec };
 }
 
@@ -30,6 +44,7 @@ export async function loadTrip(services: PlatformServices, session: SessionRow):
     readings: { ...stored, timesSec: estimateTimes(stored.timesSec, timing) },
     loggerTimesSec: stored.timesSec,
     timing,
+    listedAtSec: getListedAtSec(services, session.loggerId),
     isPartial: session.state === 'Failed',
   };
 }
