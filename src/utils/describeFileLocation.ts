@@ -1,6 +1,6 @@
 import type { TFunction } from 'i18next';
 
-/** Says where users find a file's public copy. `copyDirectory` is null while the copy is owed. */
+/** Says where users find a file's public copy. `copyDirectory` is null while the copy is pending. */
 export function describeFileLocation(
   t: TFunction,
   { copyDirectory }: { copyDirectory: string | null },

@@ -3,7 +3,7 @@ import { useStore } from 'zustand';
 
 import { countUncopiedFiles } from '@/src/features/exports/services/exportFileRows';
 import {
-  copyOwedFiles,
+  copyPendingFiles,
   getCopyStatusStore,
   refreshPublicDirectory,
   selectPublicDirectory,
@@ -29,7 +29,7 @@ export function usePublicDirectory(): PublicDirectoryModel {
   const { directory, hasFailed } = useStore(getCopyStatusStore(services));
   const uncopiedFileCount = useDatabaseQuery(countUncopiedFiles);
   const select = useAsyncAction(() => selectPublicDirectory(services), { shouldToastError: true });
-  const retry = useAsyncAction(() => copyOwedFiles(services));
+  const retry = useAsyncAction(() => copyPendingFiles(services));
 
   useEffect(() => {
     function refreshState(isInForeground: boolean): void {

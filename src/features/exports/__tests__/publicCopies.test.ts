@@ -5,7 +5,7 @@ import { addBuildingSession, addCompletedSession } from '@/dev/fixtures/complete
 import { finishPendingExports } from '../services/buildSessionFiles';
 import { countUncopiedFiles, listSessionFiles } from '../services/exportFileRows';
 import {
-  copyOwedFiles,
+  copyPendingFiles,
   getCopyStatusStore,
   refreshPublicDirectory,
   selectPublicDirectory,
@@ -40,7 +40,7 @@ test('a copy that the user deleted does not come back', async () => {
   expect(copies.size).toBe(0);
 });
 
-test('a failed copy leaves the session Complete and the copies owed', async () => {
+test('a failed copy leaves the session Complete and the copies pending', async () => {
   services.publicDirectory.isWritable = false;
 
   const session = await addCompletedSession(services);
@@ -58,7 +58,7 @@ test('copies wait while a build waits for free space', async () => {
   expect(copies.size).toBe(0);
 });
 
-describe('owed copies', () => {
+describe('pending copies', () => {
   let copyPath;
   let csvBytes;
 
@@ -76,7 +76,7 @@ describe('owed copies', () => {
     expect(copies.size).toBe(2);
   });
 
-  test('stay owed if the user cancels the picker', async () => {
+  test('stay pending if the user cancels the picker', async () => {
     services.publicDirectory.pickedName = null;
 
     await selectPublicDirectory(services);
@@ -97,7 +97,7 @@ describe('owed copies', () => {
     copies.set(copyPath, editedBytes);
     services.publicDirectory.state = AVAILABLE;
 
-    await copyOwedFiles(services);
+    await copyPendingFiles(services);
 
     expect(copies.get(copyPath)).toBe(editedBytes);
     expect(copies.get(copyPath.replace('.csv', ' (2).csv'))).toEqual(csvBytes);
@@ -110,7 +110,7 @@ describe('owed copies', () => {
     copies.set(copyPath, csvBytes.slice(0, writtenByteCount));
     services.publicDirectory.state = AVAILABLE;
 
-    await copyOwedFiles(services);
+    await copyPendingFiles(services);
 
     expect(copies.size).toBe(2);
     expect(copies.get(copyPath)).toEqual(csvBytes);

@@ -19,7 +19,7 @@ import { recordExportEvent } from './exportEvents';
 import { findSessionFile } from './exportFileRows';
 import { runInQueue } from './exportQueue';
 import { type ExportProgressListener, saveMissingFiles } from './exportSteps';
-import { copyOwedFiles } from './publicCopies';
+import { copyPendingFiles } from './publicCopies';
 
 /** A PDF build that kills the app must not do so at every start. */
 const MAX_AUTOMATIC_PDF_BUILD_COUNT = 2;
@@ -57,7 +57,7 @@ async function runBuild(
     recordFailure(services, sessionId, toAppError(error));
     throw error;
   } finally {
-    await copyOwedFiles(services);
+    await copyPendingFiles(services);
   }
   return getSession(services, sessionId);
 }
@@ -150,7 +150,7 @@ async function finishBuild(services: PlatformServices, session: SessionRow): Pro
 
 /**
  * Runs at app start: finishes sessions in Building, repairs the latest session's files, which a
- * power loss may have damaged, and makes the copies that are owed. Never rejects.
+ * power loss may have damaged, and makes the copies that are pending. Never rejects.
  */
 export async function finishPendingExports(services: PlatformServices): Promise<void> {
   const reportError = (error: unknown): void => reportExportError(services, error);
@@ -161,5 +161,5 @@ export async function finishPendingExports(services: PlatformServices): Promise<
   for (const file of latestSession?.files ?? []) {
     await ensureFileIntact(services, file.id).catch(reportError);
   }
-  await copyOwedFiles(services);
+  await copyPendingFiles(services);
 }

@@ -86,7 +86,7 @@ function isBuildWaitingForSpace(services: PlatformServices): boolean {
 }
 
 /** Copies every file that has no public copy yet. The outcome goes to the status store. */
-export async function copyOwedFiles(services: PlatformServices): Promise<void> {
+export async function copyPendingFiles(services: PlatformServices): Promise<void> {
   const statusStore = getCopyStatusStore(services);
   const reportFailure = (error: unknown): void => {
     // Trying again cannot help a file whose readings are corrupt. Opening it says what does.
@@ -107,15 +107,15 @@ export async function copyOwedFiles(services: PlatformServices): Promise<void> {
   }).catch(reportFailure);
 }
 
-/** Notices that the directory was lost or has come back, and then makes the owed copies. */
+/** Notices that the directory was lost or has come back, and then makes the pending copies. */
 export async function refreshPublicDirectory(services: PlatformServices): Promise<void> {
   const { status } = await services.publicDirectory.getState();
   if (status !== getCopyStatusStore(services).getState().directory?.status) {
-    await copyOwedFiles(services);
+    await copyPendingFiles(services);
   }
 }
 
 export async function selectPublicDirectory(services: PlatformServices): Promise<void> {
   await services.publicDirectory.select();
-  await copyOwedFiles(services);
+  await copyPendingFiles(services);
 }

@@ -25,7 +25,7 @@ export const exportFiles = sqliteTable(
       .default([]),
     pageCount: integer('page_count'),
     createdAt: text('created_at').notNull(),
-    /** When the copy was placed in the public directory. Null while it is owed. */
+    /** When the copy was placed in the public directory. Null while it is pending. */
     copiedAt: text('copied_at'),
     /** The copy's directory as users see it, such as `Documents/SHP-1`. */
     copyDirectory: text('copy_directory'),
