@@ -81,6 +81,13 @@ describe('a complete session', () => {
     expect(screen.getByText('Check the shipment')).toBeOnTheScreen();
   });
 
+  test('says where its readings end if it was resumed days later', async () => {
+    const session = { startedAt: '2027-01-07T08:00:00.000Z', endedAt: '2027-01-11T08:00:00.000Z' };
+    await showSession(addCompletedSession(services, { readingCount: 3, session }));
+
+    expect(screen.getByText(/^Readings up to 7 Jan 2027, 09:00/)).toBeOnTheScreen();
+  });
+
   test('lists three excursions, and the others on request', async () => {
     await showSession(
       addCompletedSession(services, { temperaturesC: [5, 9, 5, 9, 5, 9, 5, 9, 5, 9, 5] }),

@@ -11,6 +11,7 @@ import { TripDetails } from '@/src/shared/components/TripDetails';
 import { TripVerdict } from '@/src/shared/components/TripVerdict';
 import { useFormatters } from '@/src/shared/hooks/useFormatters';
 
+import { LateResumeNotice } from './LateResumeNotice';
 import { LoggerDetails } from './LoggerDetails';
 import { ReadingsSummary } from './ReadingsSummary';
 import { RecoveryButtons } from './RecoveryButtons';
@@ -41,6 +42,7 @@ export function SessionDetailView({
       footer={hasRecoveryAction && <RecoveryButtons loggerId={session.loggerId} {...recovery} />}
     >
       <SessionStateNotice session={session} files={files} />
+      <LateResumeNotice session={session} />
       <TripVerdict session={session} />
       {hasReadings && session.stats !== null && chartSeries !== null && (
         <StatisticsCard stats={session.stats} limits={session.limits} chartSeries={chartSeries} />

@@ -40,6 +40,11 @@ export const sessions: typeof english = {
     building: 'Das geschieht von selbst. Sie können diesen Bildschirm verlassen.',
     cancelled: 'Die unvollständigen Messwerte wurden verworfen. Im Logger wurde nichts gelöscht.',
   },
+  lateResume: {
+    title: 'Messwerte bis {{time}}',
+    message:
+      'Das Auslesen wurde zu dieser Zeit begonnen und später fortgesetzt. Falls der Transport danach weiterging, lesen Sie den Logger erneut aus.',
+  },
   keptReadings: 'Auf diesem Telefon gespeicherte Messwerte',
   buildSteps: {
     transfer: 'Messwerte übertragen',

@@ -37,6 +37,11 @@ export const sessions = {
     building: 'This finishes by itself. You can leave this screen.',
     cancelled: 'The partial readings were discarded. Nothing was erased from the logger.',
   },
+  lateResume: {
+    title: 'Readings up to {{time}}',
+    message:
+      'This extraction was started then and resumed later. If the trip went on after that, extract the logger again.',
+  },
   keptReadings: 'Readings saved on this phone',
   buildSteps: {
     transfer: 'Transfer readings',
