@@ -72,6 +72,16 @@ test('opens Session Detail with haptic feedback when it is done', async () => {
   expect(services.device.playedHaptics).toEqual(['success']);
 });
 
+test('an erased logger’s empty session points to the readings received before', async () => {
+  const device = await openExtract(REAL_LINK);
+  await advanceTime(2000);
+  device.eraseRecords();
+  await advanceTime(3000);
+
+  expect(await screen.findByText('The logger held no readings.')).toBeOnTheScreen();
+  expect(screen.getByText(/The earlier readings are kept in Sessions/)).toBeOnTheScreen();
+});
+
 describe('leaving', () => {
   test.each(['Cancel', 'Back'])('%s asks first, and the transfer can continue', async (name) => {
     await openExtract(REAL_LINK);

@@ -8,6 +8,7 @@ import { Button } from '@/src/shared/atoms/Button';
 import { BluetoothProblem } from '@/src/shared/components/BluetoothProblem';
 import { Notice } from '@/src/shared/components/Notice';
 import { Screen } from '@/src/shared/components/Screen';
+import { showToast } from '@/src/shared/components/showToast';
 import { StackHeader } from '@/src/shared/components/StackHeader';
 import { useBluetoothStatus } from '@/src/shared/hooks/useBluetoothStatus';
 import { useLeaveGuard } from '@/src/shared/hooks/useLeaveGuard';
@@ -34,6 +35,13 @@ export function LoggerExtraction({ logger }: { logger: LoggerRow }): ReactElemen
       router.replace(`/session/${progress.sessionId}`);
     }
   }, [isComplete, isFocused, progress.sessionId]);
+
+  // A short extraction closes this screen before its notice can be read.
+  useEffect(() => {
+    if (isComplete && progress.hasMemoryChanged) {
+      showToast(t('extraction.memoryChanged.message'), 'error');
+    }
+  }, [isComplete, progress.hasMemoryChanged, t]);
 
   function leaveAfter(endTransfer: () => void): void {
     endTransfer();
