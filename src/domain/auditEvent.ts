@@ -85,23 +85,32 @@ export function getEventTimeMs({ at }: AuditEvent): number {
   return Date.parse(at) || 0;
 }
 
+function isImpliedBy(start: AuditEvent, next: AuditEvent): boolean {
+  if (next.type !== start.type || next.mac !== start.mac || next.sessionId !== start.sessionId) {
+    return false;
+  }
+  switch (start.type) {
+    case 'reset':
+      // A command that failed or was cancelled may still have reached the logger.
+      return next.outcome === 'success' && next.detail === start.detail;
+    case 'upload':
+      // Its start is a manual retry, which the outcome does not mention.
+      return false;
+    default:
+      return next.outcome !== 'started';
+  }
+}
+
 /**
- * Omits each `started` event whose outcome is the very next event of its chain, since that event
- * says the same and more. A start that a crash left without an outcome stays.
+ * Omits each `started` event whose outcome is the very next event of its chain and says the same
+ * and more. A start that a crash left without an outcome stays.
  */
 export function omitFinishedStarts<Event extends AuditEvent>(events: readonly Event[]): Event[] {
-  const getKey = (event: Event, sequence: number): string =>
-    [event.installationId, sequence, event.type, event.mac, event.sessionId].join();
-  const outcomeKeys = new Set(
-    events
-      .filter(({ outcome }) => outcome !== 'started')
-      .map((event) => getKey(event, event.sequence)),
+  const eventsByPosition = new Map(
+    events.map((event) => [`${event.installationId}/${event.sequence}`, event]),
   );
-  return events.filter(
-    (event) =>
-      event.outcome !== 'started' ||
-      // The start of an upload is a manual retry, which its outcome does not mention.
-      event.type === 'upload' ||
-      !outcomeKeys.has(getKey(event, event.sequence + 1)),
-  );
+  return events.filter((event) => {
+    const next = eventsByPosition.get(`${event.installationId}/${event.sequence + 1}`);
+    return event.outcome !== 'started' || next === undefined || !isImpliedBy(event, next);
+  });
 }

@@ -1,12 +1,31 @@
 import { omitFinishedStarts } from '../auditEvent';
 
 function listKeptSequences(...events) {
-  const numbered = events.map(([type, outcome], index) => ({ type, outcome, sequence: index + 1 }));
+  const numbered = events.map(([type, outcome, detail], index) => ({
+    type,
+    outcome,
+    detail,
+    sequence: index + 1,
+  }));
   return omitFinishedStarts(numbered).map(({ sequence }) => sequence);
 }
 
 test('omitFinishedStarts omits a start that its outcome follows', () => {
-  expect(listKeptSequences(['reset', 'started'], ['reset', 'failure'])).toEqual([2]);
+  expect(listKeptSequences(['extract', 'started'], ['extract', 'failure'])).toEqual([2]);
+});
+
+test.each(['failure', 'cancelled'])(
+  'omitFinishedStarts keeps a reset that ends as %s',
+  (outcome) => {
+    expect(listKeptSequences(['reset', 'started'], ['reset', outcome])).toEqual([1, 2]);
+  },
+);
+
+test('omitFinishedStarts keeps a reset that the success of another command follows', () => {
+  const erase = ['reset', 'started', '{"command":"erase"}'];
+  const factoryReset = ['reset', 'success', '{"command":"factoryReset"}'];
+
+  expect(listKeptSequences(erase, factoryReset)).toEqual([1, 2]);
 });
 
 test('omitFinishedStarts keeps a start that a crash left without an outcome', () => {
