@@ -74,7 +74,12 @@ async function expectSessionOnServer(services) {
         .digest('hex'),
     ).toBe(sha256);
   }
-  expect(countUnsent(services)).toEqual({ fileCount: 0, failedFileCount: 0, recordCount: 0 });
+  expect(countUnsent(services)).toEqual({
+    fileCount: 0,
+    failedFileCount: 0,
+    recordCount: 0,
+    refusedRecordCount: 0,
+  });
 }
 
 test('acceptance check 8: the background task uploads an offline extraction after a kill', async () => {

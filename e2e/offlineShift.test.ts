@@ -18,7 +18,7 @@ import { FieldPhone } from './support/FieldPhone';
 import { expectSameEvents, queryServer, verifyServerChains } from './support/serverData';
 import { startTestServer } from './support/testServer';
 
-const NOTHING_UNSENT = { fileCount: 0, failedFileCount: 0, recordCount: 0 };
+const NOTHING_UNSENT = { fileCount: 0, failedFileCount: 0, recordCount: 0, refusedRecordCount: 0 };
 
 let server;
 let phone;

@@ -4,6 +4,10 @@ import { verifyChain } from '@/src/features/audit/services/chainVerification';
 import { getTrailSummary } from '@/src/features/audit/services/listEvents';
 import { recordAuditEvent } from '@/src/features/audit/services/recordAuditEvent';
 import { getCurrentUser } from '@/src/features/auth/services/currentUser';
+import {
+  listRefusals,
+  requestRefusalRetry,
+} from '@/src/features/uploads/services/recordSyncRefusals';
 import { getCommitCountStore } from '@/src/services/db/transactions';
 
 import { FieldPhone } from './support/FieldPhone';
@@ -80,6 +84,22 @@ describe('a record that the server refuses', () => {
 
     expect(sequences).toEqual([1, 2, 4]);
     expect(getTrailSummary(phone.services)).toMatchObject({ unsentCount: 0, refusedCount: 1 });
+  });
+
+  test('is listed with its shipment and the reason', () => {
+    expect(listRefusals(phone.services)).toMatchObject([
+      { kind: 'logger', shipmentId: '!', message: expect.stringContaining('shipmentId') },
+      { kind: 'event', shipmentId: null, message: expect.stringContaining('loggerId') },
+    ]);
+  });
+
+  test('is sent again on request', async () => {
+    const paths = phone.recordRequestPaths();
+    requestRefusalRetry(phone.services);
+
+    await phone.syncRecords();
+
+    expect(paths).toEqual(expect.arrayContaining(['/sync/loggers', '/sync/audit-events']));
   });
 
   test('is not mistaken for a restore of the server', async () => {

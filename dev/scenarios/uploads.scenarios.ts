@@ -1,9 +1,11 @@
-
 import type { FakeServices } from '@/dev/fakes/createFakeServices';
 import { FakeUploadServer, respondWithError, stallUpload } from '@/dev/fakes/FakeUploadServer';
+import { addLoggerRow } from '@/dev/fixtures/loggerRow';
 import { addQueuedFile } from '@/dev/fixtures/queuedFile';
 import { addSignedInUser } from '@/dev/fixtures/signedInUser';
 import { MS_PER_MINUTE } from '@/src/domain/units';
+import { markLoggerSynced } from '@/src/features/loggers/services/loggerRows';
+import { syncRefusals } from '@/src/services/db/schema/syncRefusals';
 
 import type { Scenario } from './scenario';
 
@@ -73,6 +75,17 @@ export const scenarios: Scenario[] = [
       return ROUTE;
     },
     steps: [{ waitFor: '96 kB · Waiting for sign-in' }],
+  },
+  {
+    name: 'upload-queue-refused-record',
+    async prepare(services) {
+      await addSignedInUser(services);
+      const { id } = addLoggerRow(services);
+      markLoggerSynced(services, id, 1);
+      const message = 'invalid: firmware: String should have at most 320 characters';
+      services.database.insert(syncRefusals).values({ recordId: id, message }).run();
+      return ROUTE;
+    },
   },
   {
     name: 'upload-queue-long-shipment-id',

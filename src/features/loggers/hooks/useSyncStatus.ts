@@ -1,11 +1,16 @@
+import { useStore } from 'zustand';
+
 import { isSignInRequired } from '@/src/features/auth/services/currentUser';
+import { getRecordSyncFailureStore } from '@/src/features/uploads/services/syncWorker';
 import { countUnsent } from '@/src/features/uploads/services/uploadQueue';
 import { useDatabaseQuery } from '@/src/shared/hooks/useDatabaseQuery';
+import { useServices } from '@/src/shared/hooks/useServices';
 import { useUiStore } from '@/src/shared/store/useUiStore';
 
 interface SyncStatus extends ReturnType<typeof countUnsent> {
   isOnline: boolean;
   isSignInRequired: boolean;
+  hasRecordSyncFailed: boolean;
 }
 
 export function useSyncStatus(): SyncStatus {
@@ -13,5 +18,6 @@ export function useSyncStatus(): SyncStatus {
     ...useDatabaseQuery(countUnsent),
     isOnline: useUiStore((state) => state.isOnline),
     isSignInRequired: useDatabaseQuery(isSignInRequired),
+    hasRecordSyncFailed: useStore(getRecordSyncFailureStore(useServices())),
   };
 }

@@ -17,10 +17,11 @@ export function AccountSection(): ReactElement | null {
     return null;
   }
 
+  const recordCount = unsent.recordCount + unsent.refusedRecordCount;
   const unsentText =
     unsent.fileCount > 0
       ? t('settings.account.unsentFiles', { count: unsent.fileCount })
-      : t('settings.account.unsentRecords', { count: unsent.recordCount });
+      : t('settings.account.unsentRecords', { count: recordCount });
 
   return (
     <>
@@ -45,7 +46,7 @@ export function AccountSection(): ReactElement | null {
         onConfirm={signOut.run}
         onCancel={() => setIsConfirming(false)}
       >
-        {unsent.fileCount + unsent.recordCount > 0 && (
+        {unsent.fileCount + recordCount > 0 && (
           <Notice tone="warning" title={unsentText} message={t('settings.account.unsentAdvice')} />
         )}
       </ConfirmSheet>

@@ -1,10 +1,12 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { FakeUploadServer, respondWithError, stallUpload } from '@/dev/fakes/FakeUploadServer';
+import { addLoggerRow } from '@/dev/fixtures/loggerRow';
 import { addQueuedFile } from '@/dev/fixtures/queuedFile';
 import { addSignedInUser } from '@/dev/fixtures/signedInUser';
 import { createScreenServices, renderApp } from '@/dev/testing/renderApp';
 import { MS_PER_HOUR, MS_PER_MINUTE } from '@/src/domain/units';
+import { syncRefusals } from '@/src/services/db/schema/syncRefusals';
 
 const FAILED = {
   uploadState: 'Failed',
@@ -111,6 +113,32 @@ describe('the banner on Devices', () => {
     await openScreen('/');
 
     expect(screen.getByText('1 upload failed')).toBeOnTheScreen();
+  });
+
+  test('counts the records that wait offline', async () => {
+    services.network.setConnected(false);
+    addLoggerRow(services);
+    await openScreen('/');
+
+    expect(screen.getByText('Offline · 1 record waiting')).toBeOnTheScreen();
+  });
+
+  test('counts the records that a failing server has not taken', async () => {
+    addLoggerRow(services);
+    await openScreen('/');
+
+    expect(await screen.findByText('1 record not sent yet')).toBeOnTheScreen();
+  });
+
+  test('leads to a refused record and its reason', async () => {
+    const { id } = addLoggerRow(services);
+    services.database.insert(syncRefusals).values({ recordId: id, message: 'invalid: mac' }).run();
+    await openScreen('/');
+
+    await pressButton(/The server refused 1 record/);
+
+    expect(screen.getByText('Logger · SHP-20418')).toBeOnTheScreen();
+    expect(screen.getByText('invalid: mac')).toBeOnTheScreen();
   });
 
   test('leads to sign-in after a 401', async () => {

@@ -4,6 +4,7 @@ import { usePagedQuery } from '@/src/shared/hooks/usePagedQuery';
 import { type ServerBlocker, useServerBlocker } from '@/src/shared/hooks/useServerBlocker';
 import { useServices } from '@/src/shared/hooks/useServices';
 
+import { listRefusals, type Refusal, requestRefusalRetry } from '../services/recordSyncRefusals';
 import { runSync } from '../services/syncWorker';
 import {
   countUnsent,
@@ -17,18 +18,20 @@ import {
 interface UploadQueue {
   files: QueuedFile[];
   counts: UnsentCounts;
+  refusals: Refusal[];
   blocker: ServerBlocker | null;
   loadNextPage: () => void;
   retryFile: (fileId: string) => void;
   retryAll: () => void;
+  retryRefusals: () => void;
 }
 
 export function useUploadQueue(): UploadQueue {
   const services = useServices();
   const { rows, loadNextPage } = usePagedQuery(listQueuedFiles);
   const retry = useAsyncAction(
-    (resetAttempts: () => void) => {
-      resetAttempts();
+    (requeue: () => void) => {
+      requeue();
       void runSync(services);
     },
     { shouldToastError: true },
@@ -37,9 +40,11 @@ export function useUploadQueue(): UploadQueue {
   return {
     files: rows,
     counts: useDatabaseQuery(countUnsent),
+    refusals: useDatabaseQuery(listRefusals),
     blocker: useServerBlocker(),
     loadNextPage,
     retryFile: (fileId) => retry.run(() => retryUpload(services, fileId)),
     retryAll: () => retry.run(() => retryAllUploads(services)),
+    retryRefusals: () => retry.run(() => requestRefusalRetry(services)),
   };
 }

@@ -16,6 +16,7 @@ import { SPACING } from '@/src/shared/theme/tokens';
 
 import { FailedFileRow } from '../components/FailedFileRow';
 import { PendingFileRow } from '../components/PendingFileRow';
+import { RefusedRecordsNotice } from '../components/RefusedRecordsNotice';
 import { useUploadQueue } from '../hooks/useUploadQueue';
 import type { QueuedFile } from '../services/uploadQueue';
 
@@ -38,8 +39,10 @@ function BlockerNotice({ blocker }: { blocker: ServerBlocker }): ReactElement {
 export function UploadQueueScreen(): ReactElement {
   const { t } = useTranslation();
   const { formatNumber } = useFormatters();
-  const { files, counts, blocker, loadNextPage, retryFile, retryAll } = useUploadQueue();
-  const { fileCount, failedFileCount, recordCount } = counts;
+  const { files, counts, refusals, blocker, loadNextPage, retryFile, retryAll, retryRefusals } =
+    useUploadQueue();
+  const { fileCount, failedFileCount, recordCount, refusedRecordCount } = counts;
+  const areRecordsSent = recordCount + refusedRecordCount === 0;
   const hasFiles = fileCount > 0;
   const recordsText = t('uploads.unsentRecords', { count: recordCount });
 
@@ -50,6 +53,19 @@ export function UploadQueueScreen(): ReactElement {
       <PendingFileRow file={file} blocker={blocker} onRetry={() => retryFile(file.id)} />
     );
   }
+
+  const notices = (
+    <>
+      {blocker && <BlockerNotice blocker={blocker} />}
+      {refusedRecordCount > 0 && (
+        <RefusedRecordsNotice
+          recordCount={refusedRecordCount}
+          refusals={refusals}
+          onRetry={retryRefusals}
+        />
+      )}
+    </>
+  );
 
   return (
     <Screen
@@ -76,7 +92,7 @@ export function UploadQueueScreen(): ReactElement {
           formatNumber(isFailed(file) ? failedFileCount : fileCount - failedFileCount)
         }
         onEndReached={loadNextPage}
-        header={blocker && <BlockerNotice blocker={blocker} />}
+        header={blocker !== null || refusedRecordCount > 0 ? notices : null}
         footer={
           hasFiles && recordCount > 0 ? (
             <AppText variant="detail" color="textMuted" style={styles.footnote}>
@@ -86,8 +102,8 @@ export function UploadQueueScreen(): ReactElement {
         }
         emptyState={
           <EmptyState
-            icon="cloud-done-outline"
-            tone="success"
+            icon={areRecordsSent ? 'cloud-done-outline' : 'cloud-upload-outline'}
+            tone={areRecordsSent ? 'success' : 'neutral'}
             title={t('uploads.emptyTitle')}
             message={recordCount > 0 ? recordsText : t('uploads.emptyMessage')}
           />

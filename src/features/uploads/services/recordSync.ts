@@ -6,30 +6,23 @@ import {
   updateInstallation,
 } from '@/src/features/audit/services/installations';
 import { sendAuthorizedRequest } from '@/src/features/auth/services/token';
-import { markLoggerSynced } from '@/src/features/loggers/services/loggerRows';
 import { saveRemoteLoggers } from '@/src/features/loggers/services/remoteLoggers';
-import {
-  countUnsyncedSessions,
-  markSessionSynced,
-} from '@/src/features/sessions/services/sessionRows';
+import { countUnsyncedSessions } from '@/src/features/sessions/services/sessionRows';
 import type { ApiSchemas } from '@/src/services/api/apiClient';
 import { loggers } from '@/src/services/db/schema/loggers';
-import { syncRefusals } from '@/src/services/db/schema/syncRefusals';
 import { runTransaction } from '@/src/services/db/transactions';
 import type { PlatformServices } from '@/src/services/platform/platformServices';
-import { defineRuntimeState } from '@/src/services/runtimeState';
 
 import { getCredentials } from './recordSyncBatch';
-import { resendEvents, sendEvents } from './recordSyncEvents';
+import { sendEvents } from './recordSyncEvents';
 import { toRemoteLoggerRow } from './recordSyncPayloads';
 import {
   recoverFromPhoneRestore,
   recoverFromServerRestore,
   requeueMissingFiles,
 } from './recordSyncRecovery';
+import { retryRefusedRecords } from './recordSyncRefusals';
 import { sendLoggers, sendSessions } from './recordSyncRows';
-
-const getRefusalState = defineRuntimeState(() => ({ isRetried: false }));
 
 function fetchSyncState(
   services: PlatformServices,
@@ -38,23 +31,6 @@ function fetchSyncState(
   return sendAuthorizedRequest(services, (client) =>
     client.POST('/sync/state', { body: getCredentials(services), signal }),
   );
-}
-
-/** A refusal holds until the app or the server is updated, so once per app start is enough. */
-async function retryRefusedRecords(services: PlatformServices, signal: AbortSignal): Promise<void> {
-  const state = getRefusalState(services);
-  if (state.isRetried) {
-    return;
-  }
-  const refusals = services.database.select().from(syncRefusals).all();
-  const recordIds = refusals.map(({ recordId }) => recordId);
-  for (const recordId of recordIds) {
-    // Each call ignores the id of another kind of record.
-    markLoggerSynced(services, recordId, 0);
-    markSessionSynced(services, recordId, 0);
-  }
-  await resendEvents(services, recordIds, signal);
-  state.isRetried = true;
 }
 
 /** Fetches other phones' registrations and extractions, for Receive and the erase guard. */

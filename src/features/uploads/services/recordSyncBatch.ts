@@ -12,7 +12,7 @@ export const BATCH_SIZE = 100;
 const PAYLOAD_TOO_LARGE_STATUS = 413;
 
 type Credentials = ApiSchemas['InstallationCredentials'];
-export type ItemResult = Omit<ApiSchemas['ItemResult'], 'id'>;
+type ItemResult = Omit<ApiSchemas['ItemResult'], 'id'>;
 
 interface Batch<Item> {
   items: Item[];

@@ -1,3 +1,5 @@
+import { createStore } from 'zustand/vanilla';
+
 import { getToken, renewToken } from '@/src/features/auth/services/token';
 import type { PlatformServices } from '@/src/services/platform/platformServices';
 import { defineRuntimeState } from '@/src/services/runtimeState';
@@ -31,6 +33,9 @@ const getWorkerState = defineRuntimeState((): WorkerState => ({
   isPassRequested: false,
 }));
 
+/** Whether the latest record sync failed. Unsent records are then not merely on their way. */
+export const getRecordSyncFailureStore = defineRuntimeState(() => createStore(() => false));
+
 /** Returns null if nothing can be sent now. */
 async function getTokenIfOnline(services: PlatformServices): Promise<string | null> {
   return (await services.network.isConnected()) ? getToken(services) : null;
@@ -50,11 +55,14 @@ async function uploadDueFiles(services: PlatformServices, signal: AbortSignal): 
 
 /** The records are tried again on every pass, and their failure must not hold up the files. */
 async function trySyncRecords(services: PlatformServices, signal: AbortSignal): Promise<boolean> {
+  const failureStore = getRecordSyncFailureStore(services);
   try {
     await syncRecords(services, signal);
+    failureStore.setState(false);
     return true;
   } catch (error) {
     reportUnexpectedError(services, error);
+    failureStore.setState(true);
     return false;
   }
 }

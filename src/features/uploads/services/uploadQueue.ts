@@ -7,6 +7,7 @@ import { runTransaction } from '@/src/services/db/transactions';
 import type { PlatformServices } from '@/src/services/platform/platformServices';
 
 import { countUnsyncedRecords } from './recordSync';
+import { countRefusedRecords } from './recordSyncRefusals';
 import { recordManualRetry } from './uploadTransitions';
 
 type UploadState = ExportFileRow['uploadState'];
@@ -19,6 +20,8 @@ export interface UnsentCounts {
   failedFileCount: number;
   /** Logger rows, session records and audit events. */
   recordCount: number;
+  /** The records that the server refused. They are not part of `recordCount`. */
+  refusedRecordCount: number;
 }
 
 const UNSENT_STATES: UploadState[] = ['Failed', 'Uploading', 'Pending'];
@@ -38,6 +41,7 @@ export function countUnsent(services: PlatformServices): UnsentCounts {
     fileCount: countFiles(services, UNSENT_STATES),
     failedFileCount: countFiles(services, ['Failed']),
     recordCount: countUnsyncedRecords(services),
+    refusedRecordCount: countRefusedRecords(services),
   };
 }
 

@@ -17,6 +17,12 @@ export const uploads: typeof english = {
     waiting_other: '{{count}} Dateien warten auf den Upload',
     failed_one: '{{count}} Upload fehlgeschlagen',
     failed_other: '{{count}} Uploads fehlgeschlagen',
+    offlineRecords_one: 'Offline · {{count}} Eintrag wartet',
+    offlineRecords_other: 'Offline · {{count}} Einträge warten',
+    waitingRecords_one: '{{count}} Eintrag noch nicht gesendet',
+    waitingRecords_other: '{{count}} Einträge noch nicht gesendet',
+    refused_one: 'Der Server hat {{count}} Eintrag abgelehnt',
+    refused_other: 'Der Server hat {{count}} Einträge abgelehnt',
   },
   failedGroup: 'Fehlgeschlagen',
   pendingGroup: 'Ausstehend',
@@ -32,6 +38,9 @@ export const uploads: typeof english = {
     '{{count}} Eintrag zu Loggern, Auslesungen oder im Protokoll wartet. Er wird automatisch gesendet.',
   unsentRecords_other:
     '{{count}} Einträge zu Loggern, Auslesungen oder im Protokoll warten. Sie werden automatisch gesendet.',
+  refusedMessage: 'Alles bleibt auf diesem Telefon. Zeigen Sie dies Ihrer Administration.',
+  recordKinds: { logger: 'Logger', session: 'Auslesung', event: 'Protokolleintrag' },
+  sendAgain: 'Erneut senden',
   emptyTitle: 'Alle Dateien sind hochgeladen',
   emptyMessage: 'Nach dem Auslesen gehen CSV und PDF von selbst an den Server.',
 };

@@ -15,6 +15,12 @@ export const uploads = {
     waiting_other: '{{count}} files waiting to upload',
     failed_one: '{{count}} upload failed',
     failed_other: '{{count}} uploads failed',
+    offlineRecords_one: 'Offline · {{count}} record waiting',
+    offlineRecords_other: 'Offline · {{count}} records waiting',
+    waitingRecords_one: '{{count}} record not sent yet',
+    waitingRecords_other: '{{count}} records not sent yet',
+    refused_one: 'The server refused {{count}} record',
+    refused_other: 'The server refused {{count}} records',
   },
   failedGroup: 'Failed',
   pendingGroup: 'Pending',
@@ -27,9 +33,12 @@ export const uploads = {
   retryAll: 'Retry all',
   offlineMessage: 'Everything is kept on this phone and uploads when a network returns.',
   unsentRecords_one:
-    '{{count}} logger, session or audit entry is waiting. It is sent automatically.',
+    '{{count}} logger, session or audit record is waiting. It is sent automatically.',
   unsentRecords_other:
-    '{{count}} logger, session or audit entries are waiting. They are sent automatically.',
+    '{{count}} logger, session or audit records are waiting. They are sent automatically.',
+  refusedMessage: 'Everything is kept on this phone. Show this to your administrator.',
+  recordKinds: { logger: 'Logger', session: 'Session', event: 'Audit event' },
+  sendAgain: 'Send again',
   emptyTitle: 'All files are uploaded',
   emptyMessage: 'After an extraction, the CSV and the PDF go to the server by themselves.',
 };
