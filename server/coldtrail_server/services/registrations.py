@@ -69,13 +69,22 @@ def relink_sessions(db: Session, registration: LoggerRow, *, now: datetime) -> N
 
 
 def _find_registration(db: Session, session: ExtractionSession) -> LoggerRow | None:
-    return db.exec(
+    registrations = (
         select(LoggerRow)
-        .where(
-            LoggerRow.mac == session.mac,
-            LoggerRow.source == LoggerSource.REGISTER,
-            LoggerRow.registered_at <= session.started_at,
-        )
+        .where(LoggerRow.mac == session.mac, LoggerRow.source == LoggerSource.REGISTER)
         .order_by(col(LoggerRow.registered_at).desc(), col(LoggerRow.id))
         .limit(1)
+    )
+    last_before = db.exec(
+        registrations.where(LoggerRow.registered_at <= session.started_at)
     ).first()
+    if last_before and last_before.shipment_id == session.shipment_id:
+        return last_before
+    # Two phones' clocks can disagree, so the order of arrival decides for the same shipment.
+    misdated = registrations.where(
+        LoggerRow.registered_at > session.started_at,
+        LoggerRow.received_at <= session.received_at,
+        LoggerRow.shipment_id == session.shipment_id,
+        LoggerRow.key_hash != session.key_hash,
+    )
+    return db.exec(misdated).first() or last_before

@@ -17,6 +17,24 @@ def test_session_links_to_last_registration_before_it(origin, destination):
     assert get_detail(destination, session)["registration"]["loggerId"] == expected["id"]
 
 
+def test_session_links_to_its_shipment_although_clocks_disagree(origin, destination):
+    origin.send_logger(registeredAt="2026-12-01T08:00:00.000Z", shipmentId="SHP-000")
+    expected = origin.send_logger(registeredAt="2037-01-04T08:00:00.000Z")
+
+    session = destination.send_session(startedAt="2027-01-10T09:00:00.000Z")
+
+    assert get_detail(destination, session)["registration"]["loggerId"] == expected["id"]
+
+
+def test_later_registration_on_same_phone_does_not_hide_mismatch(origin, destination):
+    origin.send_logger(shipmentId="SHP-000")
+    destination.send_logger(registeredAt="2027-01-10T10:00:00.000Z")
+
+    session = destination.send_session(startedAt="2027-01-10T09:00:00.000Z")
+
+    assert get_detail(destination, session)["flags"] == ["shipmentMismatch"]
+
+
 def test_receive_row_is_not_a_registration(destination):
     destination.send_logger(source="receive")
 
