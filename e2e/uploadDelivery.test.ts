@@ -15,6 +15,7 @@ import { countUnsyncedRecords } from '@/src/features/uploads/services/recordSync
 import { startSyncTriggers } from '@/src/features/uploads/services/syncTriggers';
 import { runSync } from '@/src/features/uploads/services/syncWorker';
 
+import { runSql } from './support/serverData';
 import { startTestServer } from './support/testServer';
 
 let server;
@@ -120,6 +121,48 @@ test('a rebuilt PDF counts as Uploaded if the server holds the earlier build', a
   await runSync(services);
 
   expect(getFiles()[1]).toMatchObject({ uploadState: 'Uploaded', remoteUrl: pdf.remoteUrl });
+});
+
+/** Leaves the PDF as an earlier version of the app would have built it. Returns its row. */
+async function replaceWithEarlierBuild({ services, getFiles }) {
+  const [, { id, localPath }] = getFiles();
+  await services.files.writeBytes(localPath, new TextEncoder().encode('%PDF-1.7 earlier'));
+  updateExportFile(services, id, {
+    sizeBytes: services.files.getSizeBytes(localPath),
+    sha256: await services.files.computeSha256(localPath),
+  });
+  return getFiles()[1];
+}
+
+test('a PDF that is rebuilt after its record was sent is named in that record', async () => {
+  const phone = await setUpExtraction();
+  const { services, sessionId, getFiles } = phone;
+  const earlierPdf = await replaceWithEarlierBuild(phone);
+  services.files.deleteFile(earlierPdf.localPath);
+
+  await runSync(services);
+
+  expect((await fetchSession(services, sessionId)).record).toMatchObject({
+    pdfSha256: getFiles()[1].sha256,
+    previousPdfSha256s: [earlierPdf.sha256],
+  });
+});
+
+test('a rebuilt PDF replaces an earlier build that the server has lost', async () => {
+  const phone = await setUpExtraction();
+  const earlierPdf = await replaceWithEarlierBuild(phone);
+  await runSync(phone.services);
+  phone.services.files.deleteFile(earlierPdf.localPath);
+  runSql(
+    server,
+    `UPDATE uploads SET verification = 'damaged' WHERE sha256 = '${earlierPdf.sha256}'`,
+  );
+
+  // The first run rebuilds the PDF, and the server takes it once the record names it.
+  await runSync(phone.services);
+  await runSync(phone.services);
+
+  await expectFilesOnServer(phone);
 });
 
 test('a supervisor opens the CSV that an operator uploaded', async () => {

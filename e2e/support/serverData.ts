@@ -5,7 +5,7 @@ import { listAllEvents } from '@/dev/fixtures/auditTrail';
 import { createServerEnvironment } from '@/dev/tools/serverEnvironment';
 import { listInstallations } from '@/src/features/audit/services/installations';
 
-function runSql(server, input) {
+export function runSql(server, input) {
   const options = ['--no-psqlrc', '--quiet', '--tuples-only', '--no-align', '-vON_ERROR_STOP=1'];
   return execFileSync('psql', [...options, server.databaseUrl], { input, encoding: 'utf8' });
 }

@@ -104,6 +104,7 @@ class Phone:
             "phoneClockSec": 1799571602,
             "csvSha256": compute_sha256(CSV_CONTENT),
             "pdfSha256": compute_sha256(PDF_CONTENT),
+            "previousPdfSha256s": [],
             "error": None,
         } | overrides
 

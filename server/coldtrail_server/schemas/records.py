@@ -8,6 +8,7 @@ from pydantic import Field
 from coldtrail_server.enums import (
     AuditEventType,
     AuditOutcome,
+    FileKind,
     LimitStatus,
     LoggerSource,
     LoggerStatus,
@@ -30,6 +31,7 @@ from coldtrail_server.schemas.base import (
 )
 
 MAX_EXCURSION_COUNT = 20
+MAX_PDF_BUILD_COUNT = 100
 
 
 class Limits(ApiModel):
@@ -123,7 +125,20 @@ class SessionRecord(ApiModel):
     phone_clock_sec: ClockSeconds | None = None
     csv_sha256: Sha256 | None
     pdf_sha256: Sha256 | None
+    previous_pdf_sha256s: list[Sha256] = Field(
+        default_factory=list,
+        # The generated alias would end in "256S".
+        alias="previousPdfSha256s",
+        max_length=MAX_PDF_BUILD_COUNT,
+        description="Earlier builds of the PDF, whose bytes can change with the app's version.",
+    )
     error: LongText | None
+
+    def list_file_hashes(self, kind: FileKind) -> list[str]:
+        """Returns the SHA-256 of each build of the file that the phone may have uploaded."""
+        if kind == FileKind.CSV:
+            return [self.csv_sha256] if self.csv_sha256 else []
+        return [self.pdf_sha256, *self.previous_pdf_sha256s] if self.pdf_sha256 else []
 
 
 class AuditEventRecord(ApiModel):

@@ -12,6 +12,7 @@ from coldtrail_server.enums import FileKind, FileVerification, JobKind
 from coldtrail_server.errors import InvalidInputError, NotFoundError, UploadConflictError
 from coldtrail_server.models import ExtractionSession, Upload, User
 from coldtrail_server.schemas.history import HistoryQuery
+from coldtrail_server.schemas.records import SessionRecord
 from coldtrail_server.services import access, changes, jobs, locks, paging
 from coldtrail_server.storage import FileStorage, TemporaryFile
 
@@ -74,7 +75,9 @@ def store_upload(
         )
         db.add(upload)
     elif upload.sha256 != file.sha256:
-        raise UploadConflictError(upload.sha256)
+        if not _is_replacement(file, upload, session):
+            raise UploadConflictError(upload.sha256)
+        upload.sha256, upload.size_bytes = file.sha256, file.size_bytes
 
     context.storage.commit_file(file, session_id, kind)
     if upload.verification == FileVerification.DAMAGED:
@@ -83,6 +86,16 @@ def store_upload(
         assign_to_session(upload, session)
         jobs.enqueue_job(db, JobKind.CHECK_SESSION, session_id, now=now)
     changes.publish_row_change(db, upload)
+
+
+def _is_replacement(file: TemporaryFile, upload: Upload, session: ExtractionSession | None) -> bool:
+    """Another build may replace a damaged file, because the phone keeps only its latest."""
+    return (
+        upload.verification == FileVerification.DAMAGED
+        and session is not None
+        and file.sha256
+        in SessionRecord.model_validate(session.record).list_file_hashes(upload.kind)
+    )
 
 
 def assign_to_session(upload: Upload, session: ExtractionSession) -> None:

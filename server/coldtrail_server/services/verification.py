@@ -45,10 +45,10 @@ def _verify_file(storage: FileStorage, file: Upload, record: SessionRecord) -> F
     digest = storage.compute_digest(file.session_id, file.kind)
     if digest is None or digest.sha256 != file.sha256:
         return FileVerification.DAMAGED
-    expected_sha256 = record.csv_sha256 if file.kind == FileKind.CSV else record.pdf_sha256
-    if expected_sha256 is None:
+    expected_hashes = record.list_file_hashes(file.kind)
+    if not expected_hashes:
         return FileVerification.PENDING
-    if digest.sha256 != expected_sha256:
+    if digest.sha256 not in expected_hashes:
         return FileVerification.HASH_MISMATCH
     row_count = digest.line_count - CSV_HEADER_LINE_COUNT
     if file.kind == FileKind.CSV and row_count != record.received_count:

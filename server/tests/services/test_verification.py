@@ -5,7 +5,9 @@ import pytest
 from coldtrail_server.enums import FileKind
 from coldtrail_server.services import verification
 from coldtrail_server.tasks import run_due_jobs
-from tests.factories import CSV_CONTENT, get_json, post_upload
+from tests.factories import CSV_CONTENT, PDF_CONTENT, compute_sha256, get_json, post_upload
+
+REBUILT_PDF_CONTENT = b"%PDF-1.7 rebuilt"
 
 
 def get_checked_session(context, phone, session):
@@ -90,3 +92,44 @@ def test_repeated_upload_repairs_damaged_file(damaged_session, origin, context):
 
     assert get_checked_session(context, origin, damaged_session)["flags"] == []
     assert origin.client.get(remote_url).content == CSV_CONTENT
+
+
+@pytest.fixture
+def rebuilt_session(origin):
+    """A session whose PDF the phone built again, with other bytes, after uploading it."""
+    session = origin.send_session(
+        pdfSha256=compute_sha256(REBUILT_PDF_CONTENT),
+        previousPdfSha256s=[compute_sha256(PDF_CONTENT)],
+    )
+    origin.upload_files(session)
+    return session
+
+
+def test_earlier_build_of_pdf_is_verified(rebuilt_session, origin, context):
+    detail = get_checked_session(context, origin, rebuilt_session)
+
+    assert get_verifications(detail) == ["verified"] * 2
+
+
+@pytest.mark.parametrize(
+    ("content", "expected_status", "expected_flags"),
+    [(REBUILT_PDF_CONTENT, 200, []), (b"%PDF-1.7 unknown", 409, ["fileDamaged"])],
+)
+def test_only_recorded_build_replaces_damaged_pdf(
+    rebuilt_session, origin, context, content, expected_status, expected_flags
+):
+    context.storage.get_path(UUID(rebuilt_session["id"]), FileKind.PDF).unlink()
+    run_due_jobs(context)
+
+    response = post_upload(origin.client, rebuilt_session["id"], kind="PDF", content=content)
+
+    assert response.status_code == expected_status
+    assert get_checked_session(context, origin, rebuilt_session)["flags"] == expected_flags
+
+
+def test_recorded_build_does_not_replace_intact_pdf(rebuilt_session, origin):
+    session_id = rebuilt_session["id"]
+
+    response = post_upload(origin.client, session_id, kind="PDF", content=REBUILT_PDF_CONTENT)
+
+    assert response.status_code == 409

@@ -1,7 +1,7 @@
 import { encodeReadingsCsv } from '@/src/domain/csv';
 import { AppError, toAppError } from '@/src/domain/errors';
 import { isFileIntact } from '@/src/features/sessions/services/intactExtraction';
-import { getSession } from '@/src/features/sessions/services/sessionRows';
+import { getSession, updateSession } from '@/src/features/sessions/services/sessionRows';
 import { loadTripReadings } from '@/src/features/sessions/services/tripReadings';
 import type { ExportFileRow } from '@/src/services/db/schema/exportFiles';
 import type { SessionRow } from '@/src/services/db/schema/sessions';
@@ -53,6 +53,8 @@ export async function repairFile(services: PlatformServices, file: ExportFileRow
     if (sha256 !== file.sha256) {
       const previousSha256s = [...file.previousSha256s, file.sha256];
       updateExportFile(services, file.id, { previousSha256s });
+      // The session's record carries the file's hash, so it must be synced again.
+      updateSession(services, session.id, {});
     }
     recordExportEvent(services, session, { action: 'rebuild', kind, fileName, sha256 });
   });

@@ -28,6 +28,7 @@ export function toSessionRecord(
   session: SessionRow,
   files: ExportFileRow[],
 ): ApiSchemas['SessionRecord'] {
+  const pdfFile = files.find(({ kind }) => kind === 'PDF');
   return {
     id: session.id,
     revision: session.revision,
@@ -55,7 +56,8 @@ export function toSessionRecord(
     firstRecordHex: session.firstRecordHex,
     lastRecordTimeSec: session.lastRecordTimeSec,
     csvSha256: files.find(({ kind }) => kind === 'CSV')?.sha256 ?? null,
-    pdfSha256: files.find(({ kind }) => kind === 'PDF')?.sha256 ?? null,
+    pdfSha256: pdfFile?.sha256 ?? null,
+    previousPdfSha256s: pdfFile?.previousSha256s ?? [],
     error: session.error,
   };
 }
