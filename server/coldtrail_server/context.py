@@ -40,7 +40,8 @@ def create_context(settings: Settings) -> ServerContext:
         max_overflow=0,
         pool_pre_ping=True,
         hide_parameters=True,
-        connect_args={"connect_timeout": CONNECT_TIMEOUT_SECONDS},
+        # A prepared statement can get a plan that ignores its search term and reads every row.
+        connect_args={"connect_timeout": CONNECT_TIMEOUT_SECONDS, "prepare_threshold": None},
     )
     return ServerContext(
         settings=settings,
