@@ -2,7 +2,6 @@ from contextlib import ExitStack
 
 import pytest
 from fastapi.testclient import TestClient
-from passlib.hash import bcrypt_sha256
 
 from coldtrail_server.api.app import create_app
 from coldtrail_server.enums import Role
@@ -16,10 +15,16 @@ from tests.support.processes import migrate_database
 TEAMS = ["Hamburg", "Oslo", "Lyon"]
 
 
+@pytest.fixture(scope="session", autouse=True)
+def lower_password_cost():
+    """At the production cost, each hash takes a quarter of a second."""
+    users.password_context.update(bcrypt_sha256__rounds=4)
+
+
 @pytest.fixture(scope="session")
 def template_url(tmp_path_factory):
     """A migrated database with `<team>.operator@` and `<team>.supervisor@example.com`."""
-    password_hash = bcrypt_sha256.using(rounds=4).hash(PASSWORD)
+    password_hash = users.password_context.hash(PASSWORD)
     with create_database() as url:
         with open_context(url, tmp_path_factory.mktemp("storage")) as context:
             migrate_database(context.settings)

@@ -24,9 +24,9 @@ def post_login(client, email, password=PASSWORD):
 
 def test_added_user_can_sign_in(run_cli, anonymous_client):
     run_cli("teams add 'New York'")
-    run_cli("users add Ada@Example.com --team 'New York' --role supervisor")
+    run_cli("users add Night-Shift@Example.com --team 'New York' --role supervisor")
 
-    body = post_login(anonymous_client, "ada@example.com").json()
+    body = post_login(anonymous_client, "night-shift@example.com").json()
 
     assert (body["team"], body["role"]) == ("New York", "supervisor")
 
@@ -34,13 +34,13 @@ def test_added_user_can_sign_in(run_cli, anonymous_client):
 @pytest.mark.parametrize(
     ("command_line", "password", "expected_text"),
     [
-        ("users add ada@localhost --team Oslo", PASSWORD, "not a valid e-mail address"),
-        ("users add ada@example.com --team Olso", PASSWORD, "Team 'Olso' does not exist"),
-        ("users add ada@example.com --team Oslo", "short", "10 to 1024 characters"),
+        ("users add night-shift@localhost --team Oslo", PASSWORD, "not a valid e-mail address"),
+        ("users add night-shift@example.com --team Olso", PASSWORD, "Team 'Olso' does not exist"),
+        ("users add night-shift@example.com --team Oslo", "short", "10 to 1024 characters"),
         (f"users add {OPERATOR} --team Oslo", PASSWORD, "already exists"),
-        ("users disable ada@example.com", "", "does not exist"),
+        ("users disable night-shift@example.com", "", "does not exist"),
         ("teams add Oslo", "", "already exists"),
-        ("send-test-mail ada@example.com", "", "SMTP_HOST is not set"),
+        ("send-test-mail night-shift@example.com", "", "SMTP_HOST is not set"),
     ],
 )
 def test_invalid_command_exits_with_reason(run_cli, command_line, password, expected_text):
@@ -72,19 +72,19 @@ def test_set_password_replaces_password(run_cli, anonymous_client):
 
 
 def test_short_token_secret_is_named_without_its_value(run_cli):
-    result = run_cli("users list", TOKEN_SECRET="hunter2")
+    result = run_cli("users list", TOKEN_SECRET="db-password")
 
     assert "TOKEN_SECRET" in result.output
-    assert "hunter2" not in result.output
+    assert "db-password" not in result.output
 
 
 def test_unreachable_database_is_reported_without_password(run_cli):
-    url = f"postgresql://ada:hunter2@127.0.0.1:{find_free_port()}/coldtrail"
+    url = f"postgresql://coldtrail:db-password@127.0.0.1:{find_free_port()}/coldtrail"
 
     result = run_cli("users list", DATABASE_URL=url)
 
     assert result.output.startswith("Cannot use the database in DATABASE_URL")
-    assert "hunter2" not in result.output
+    assert "db-password" not in result.output
 
 
 def test_unmigrated_database_is_reported_with_fix(run_cli):

@@ -115,6 +115,8 @@ def test_jobs_run_after_database_connections_are_dropped(
 
 
 def test_send_test_mail_reaches_sink(environment, mail_directory):
-    CliRunner().invoke(cli.app, "send-test-mail ada@example.com", env=environment)
+    CliRunner().invoke(cli.app, "send-test-mail night-shift@example.com", env=environment)
 
-    assert [message["To"] for message in read_messages(mail_directory)] == ["ada@example.com"]
+    assert [message["To"] for message in read_messages(mail_directory)] == [
+        "night-shift@example.com"
+    ]

@@ -65,11 +65,11 @@ def test_prepare_database_creates_database_with_test_logins(context):
 
 
 def test_prepare_database_explains_unreachable_server_in_one_line(context):
-    url = f"postgresql://ada:hunter2@127.0.0.1:{find_free_port()}/coldtrail_dev"
+    url = f"postgresql://coldtrail:db-password@127.0.0.1:{find_free_port()}/coldtrail_dev"
 
     exit_code, error_text = run_prepare_database(context, url)
 
     [line] = error_text.splitlines()
     assert exit_code == 1
     assert "set DATABASE_URL" in line
-    assert "hunter2" not in line
+    assert "db-password" not in line
