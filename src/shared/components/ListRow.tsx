@@ -83,5 +83,6 @@ const styles = StyleSheet.create({
     columnGap: SPACING.sm,
     rowGap: SPACING.xs,
   },
-  text: { flexGrow: 1, flexShrink: 1 },
+  // Yoga ignores the flexBasis of a sole child that both grows and shrinks, so nothing would wrap.
+  text: { flexGrow: 1, maxWidth: '100%' },
 });

@@ -24,41 +24,43 @@ export function SegmentedControl<Value extends string | number>({
   const styles = useStyles();
   return (
     <View role="radiogroup" aria-label={label} style={styles.track}>
-      {options.map((option) => {
-        const isSelected = option.value === value;
-        return (
-          <Touchable
-            key={option.value}
-            role="radio"
-            aria-checked={isSelected}
-            onPress={() => onChange(option.value)}
-            style={[styles.target, options.length === 2 && styles.half]}
-          >
-            <View style={[styles.segment, isSelected && styles.selected]}>
-              <AppText
-                variant="detailStrong"
-                color={isSelected ? 'onInk' : 'textMuted'}
-                align="center"
-              >
-                {option.label}
-              </AppText>
-            </View>
-          </Touchable>
-        );
-      })}
+      <View style={styles.row}>
+        {options.map((option) => {
+          const isSelected = option.value === value;
+          return (
+            <Touchable
+              key={option.value}
+              role="radio"
+              aria-checked={isSelected}
+              onPress={() => onChange(option.value)}
+              style={[styles.target, options.length === 2 && styles.half]}
+            >
+              <View style={[styles.segment, isSelected && styles.selected]}>
+                <AppText
+                  variant="detailStrong"
+                  color={isSelected ? 'onInk' : 'textMuted'}
+                  align="center"
+                >
+                  {option.label}
+                </AppText>
+              </View>
+            </Touchable>
+          );
+        })}
+      </View>
     </View>
   );
 }
 
 const useStyles = createStylesHook((colors) => ({
   track: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
     borderRadius: RADIUS.control,
     borderWidth: 1,
     borderColor: colors.hairline,
     backgroundColor: colors.inset,
   },
+  // Has no border, because Yoga wraps by percentages of the row's outer width.
+  row: { flexDirection: 'row', flexWrap: 'wrap' },
   target: { flexGrow: 1, maxWidth: '100%', minHeight: TARGET_SIZE.regular, padding: SEGMENT_INSET },
   // Three or more segments share the width by the length of their labels instead.
   half: { minWidth: '50%' },
