@@ -1,3 +1,5 @@
+import { createTimedCache } from './timedCache';
+
 export interface Clock {
   /** Unix time in milliseconds. It jumps when the user changes the phone's clock. */
   getTimeMs(): number;
@@ -9,7 +11,7 @@ export interface Clock {
 
 export const systemClock: Clock = {
   getTimeMs: () => Date.now(),
-  getTimeZone: () => Intl.DateTimeFormat().resolvedOptions().timeZone,
+  getTimeZone: createTimedCache(() => Intl.DateTimeFormat().resolvedOptions().timeZone),
   setTimer(callback, delayMs) {
     const timer = setTimeout(callback, delayMs);
     return () => clearTimeout(timer);

@@ -8,6 +8,7 @@ import { v4 as createUuid } from 'uuid';
 
 import type { CrashReporter } from './crashReporter';
 import type { Device, HapticFeedback } from './device';
+import { createTimedCache } from './timedCache';
 
 const HAPTIC_PLAYERS: Record<HapticFeedback, () => Promise<void>> = {
   selection: () => Haptics.selectionAsync(),
@@ -22,7 +23,7 @@ export function createNativeDevice(crashReporter: CrashReporter): Device {
   return {
     platform: Platform.OS === 'ios' ? 'ios' : 'android',
     appVersion: Constants.expoConfig?.version ?? 'unknown',
-    getLocaleTag: () => getLocales()[0].languageTag,
+    getLocaleTag: createTimedCache(() => getLocales()[0].languageTag),
     openAppSettings: () => openSettings(),
 
     playHaptic(feedback) {
