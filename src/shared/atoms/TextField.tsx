@@ -1,6 +1,7 @@
 import { type ComponentRef, type ReactElement, type ReactNode, type Ref, useState } from 'react';
 import { TextInput, type TextInputProps, View } from 'react-native';
 
+import { useIosAnnouncement } from '@/src/shared/hooks/useIosAnnouncement';
 import { createStylesHook } from '@/src/shared/theme/createStylesHook';
 import { RADIUS, SPACING, TARGET_SIZE } from '@/src/shared/theme/tokens';
 import { FONTS, TYPOGRAPHY } from '@/src/shared/theme/typography';
@@ -31,6 +32,7 @@ export function TextField({
   const styles = useStyles();
   const { colors, scheme } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
+  useIosAnnouncement(error);
 
   return (
     <View style={styles.container}>

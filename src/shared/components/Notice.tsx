@@ -5,6 +5,7 @@ import { AppText } from '@/src/shared/atoms/AppText';
 import { Button } from '@/src/shared/atoms/Button';
 import { Icon, type IconName } from '@/src/shared/atoms/Icon';
 import { Touchable } from '@/src/shared/atoms/Touchable';
+import { useIosAnnouncement } from '@/src/shared/hooks/useIosAnnouncement';
 import { RADIUS, SPACING, TARGET_SIZE, type Tone, TONES } from '@/src/shared/theme/tokens';
 import { useTheme } from '@/src/shared/theme/useTheme';
 
@@ -38,6 +39,7 @@ export function Notice({
   children,
 }: NoticeProps): ReactElement {
   const { colors } = useTheme();
+  useIosAnnouncement(tone === 'alarm' ? title : null);
   const { foreground, background } = TONES[tone];
   const containerStyle = [
     styles.notice,
