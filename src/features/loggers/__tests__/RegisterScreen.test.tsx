@@ -159,6 +159,15 @@ describe('label entry', () => {
     expect(screen.getByLabelText('Shipment ID')).toHaveDisplayValue(SHIPMENT_ID);
   });
 
+  test('the second label keeps the screen that has made room for the keyboard', async () => {
+    await openRegister();
+    const title = await screen.findByText('Step 1 of 4');
+
+    await typeLabel('Shipment ID', SHIPMENT_ID);
+
+    expect(title).toHaveTextContent('Step 2 of 4');
+  });
+
   test("a hardware scanner's CR and LF advance one step", async () => {
     await openRegister();
 
@@ -274,6 +283,19 @@ describe('device steps', () => {
     await pressButton('Connect');
 
     expect(await findText('Deployed')).toBeOnTheScreen();
+  });
+
+  test('the leave confirmation stays mounted when the step behind it ends', async () => {
+    device.options.batteryPercent = 12;
+    device.options.connectionIntervalMs = 200;
+    await typeBothLabels();
+    await confirmWithDefaults();
+    await pressButton('Cancel');
+    const sheetTitle = screen.getByText('Stop registering?');
+
+    await findText('Low battery: 12 %');
+
+    expect(sheetTitle).toBeOnTheScreen();
   });
 
   test('a low battery is shown before the reset, and can be accepted', async () => {

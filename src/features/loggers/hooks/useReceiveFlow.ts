@@ -21,7 +21,7 @@ interface ReceiveAttempt {
   search?: SearchProgress;
 }
 
-interface ReceiveFlow {
+export interface ReceiveFlow {
   steps: LabelSteps;
   exit: FlowExit;
   /** True if Register opened this screen to save readings before an erase. */

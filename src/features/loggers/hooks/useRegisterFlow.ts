@@ -21,7 +21,7 @@ export interface RecordingChoices {
   limits: Limits;
 }
 
-interface RegisterFlow {
+export interface RegisterFlow {
   steps: LabelSteps;
   exit: FlowExit;
   registration: Registration;

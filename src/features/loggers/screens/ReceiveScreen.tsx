@@ -9,12 +9,23 @@ import { describeError } from '@/src/utils/describeError';
 import { ConnectionStep } from '../components/flow/ConnectionStep';
 import { FlowHeader } from '../components/flow/FlowHeader';
 import { LabelStep } from '../components/flow/LabelStep';
+import { LeaveFlowSheet } from '../components/flow/LeaveFlowSheet';
 import { ReviewStep } from '../components/receive/ReviewStep';
-import { useReceiveFlow } from '../hooks/useReceiveFlow';
+import { type ReceiveFlow, useReceiveFlow } from '../hooks/useReceiveFlow';
 
 export function ReceiveScreen(): ReactElement {
+  const flow = useReceiveFlow();
+  return (
+    <>
+      <ReceiveStep flow={flow} />
+      <LeaveFlowSheet flowName="receive" exit={flow.exit} />
+    </>
+  );
+}
+
+function ReceiveStep({ flow }: { flow: ReceiveFlow }): ReactElement {
   const { t } = useTranslation();
-  const { steps, exit, isBeforeErase, attempt, error, startReceive } = useReceiveFlow();
+  const { steps, exit, isBeforeErase, attempt, error, startReceive } = flow;
   const { stepIndex, kind, labels } = steps;
   const header = <FlowHeader flowName="receive" stepIndex={stepIndex} exit={exit} />;
 
@@ -26,9 +37,7 @@ export function ReceiveScreen(): ReactElement {
         message={t('loggers.receive.previousShipmentMessage')}
       />
     );
-    return (
-      <LabelStep key={kind} kind={kind ?? 'logger'} steps={steps} header={header} notice={notice} />
-    );
+    return <LabelStep kind={kind ?? 'logger'} steps={steps} header={header} notice={notice} />;
   }
   if (attempt === null) {
     const rawLabels = { macLabel: labels.logger.rawText, shipmentLabel: labels.shipment.rawText };

@@ -5,22 +5,36 @@ import { isLabelPair } from '@/src/domain/labelPair';
 
 import { ConnectionStep } from '../components/flow/ConnectionStep';
 import { FlowHeader } from '../components/flow/FlowHeader';
+import { LeaveFlowSheet } from '../components/flow/LeaveFlowSheet';
 import { ConfirmStep } from '../components/register/ConfirmStep';
 import { DeviceStepList } from '../components/register/DeviceStepList';
 import { EraseWarningStep } from '../components/register/EraseWarningStep';
 import { IntervalStep } from '../components/register/IntervalStep';
 import { RegisterLabelStep } from '../components/register/RegisterLabelStep';
-import { REGISTER_STEP_INDEXES, useRegisterFlow } from '../hooks/useRegisterFlow';
+import {
+  REGISTER_STEP_INDEXES,
+  type RegisterFlow,
+  useRegisterFlow,
+} from '../hooks/useRegisterFlow';
 
 export function RegisterScreen(): ReactElement {
-  const { t } = useTranslation();
   const flow = useRegisterFlow();
+  return (
+    <>
+      <RegisterStep flow={flow} />
+      <LeaveFlowSheet flowName="register" exit={flow.exit} />
+    </>
+  );
+}
+
+function RegisterStep({ flow }: { flow: RegisterFlow }): ReactElement {
+  const { t } = useTranslation();
   const { steps, exit, choices, registration } = flow;
   const { stepIndex, kind, labels } = steps;
   const header = <FlowHeader flowName="register" stepIndex={stepIndex} exit={exit} />;
 
   if (kind !== undefined || !isLabelPair(labels)) {
-    return <RegisterLabelStep key={kind} kind={kind ?? 'shipment'} steps={steps} header={header} />;
+    return <RegisterLabelStep kind={kind ?? 'shipment'} steps={steps} header={header} />;
   }
   if (stepIndex === REGISTER_STEP_INDEXES.interval) {
     return (

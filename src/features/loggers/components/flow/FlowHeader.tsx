@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { IconButton } from '@/src/shared/atoms/IconButton';
-import { ConfirmSheet } from '@/src/shared/components/ConfirmSheet';
 import { StackHeader } from '@/src/shared/components/StackHeader';
 import { createStylesHook } from '@/src/shared/theme/createStylesHook';
 import { RADIUS, SPACING } from '@/src/shared/theme/tokens';
@@ -18,7 +17,7 @@ interface FlowHeaderProps {
   exit: FlowExit;
 }
 
-/** The title, the step indicator, and the question that is asked before leaving. */
+/** The title and the step indicator. */
 export function FlowHeader({ flowName, stepIndex, exit }: FlowHeaderProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -37,16 +36,6 @@ export function FlowHeader({ flowName, stepIndex, exit }: FlowHeaderProps): Reac
           <View key={index} style={[styles.segment, index <= stepIndex && styles.reached]} />
         ))}
       </View>
-      <ConfirmSheet
-        isVisible={exit.isConfirming}
-        isDestructive
-        title={t(`loggers.${flowName}.leaveTitle`)}
-        message={t(`loggers.${flowName}.leaveMessage`)}
-        confirmLabel={t('loggers.leave.confirm')}
-        cancelLabel={t('loggers.leave.cancel')}
-        onConfirm={exit.confirmExit}
-        onCancel={exit.cancelExit}
-      />
     </>
   );
 }

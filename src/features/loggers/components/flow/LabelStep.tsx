@@ -30,9 +30,36 @@ interface LabelStepProps {
 /** One label, from the camera, the keyboard, or a hardware scanner that types and presses Enter. */
 export function LabelStep({ kind, steps, header, notice, footer }: LabelStepProps): ReactElement {
   const { t } = useTranslation();
-  const { text, error, setText, submitLabel, openScanner } = steps;
+  const { text, submitLabel, openScanner } = steps;
   const hasText = text.trim() !== '';
-  const scanLabel = t(`labels.${kind}.scan`);
+
+  const mainAction = hasText ? (
+    <Button label={t('common.continue')} onPress={() => submitLabel(text)} />
+  ) : (
+    <Button icon="scan-outline" label={t(`labels.${kind}.scan`)} onPress={openScanner} />
+  );
+
+  return (
+    <Screen header={header} footer={footer ?? mainAction}>
+      <StepTitle title={t(`labels.${kind}.title`)} />
+      {/* Only the field remounts. A new Screen would miss a keyboard that is already open. */}
+      <LabelField key={kind} kind={kind} steps={steps} />
+      {notice || (
+        <Card style={styles.advice}>
+          <LabelDrawing kind={kind} />
+          <AppText variant="detail" color="textMuted" align="center">
+            {t(`labels.${kind}.advice`)}
+          </AppText>
+        </Card>
+      )}
+      {kind === 'logger' && <NearbyLoggersRow onSelect={submitLabel} />}
+    </Screen>
+  );
+}
+
+function LabelField({ kind, steps }: Pick<LabelStepProps, 'kind' | 'steps'>): ReactElement {
+  const { t } = useTranslation();
+  const { text, error, setText, submitLabel, openScanner } = steps;
 
   // Unlike `autoFocus`, this opens no keyboard while the scanner covers the step.
   const inputRef = useRef<ComponentRef<typeof TextInput>>(null);
@@ -51,43 +78,27 @@ export function LabelStep({ kind, steps, header, notice, footer }: LabelStepProp
     }
   }
 
-  const mainAction = hasText ? (
-    <Button label={t('common.continue')} onPress={() => submitLabel(text)} />
-  ) : (
-    <Button icon="scan-outline" label={scanLabel} onPress={openScanner} />
-  );
-
   return (
-    <Screen header={header} footer={footer ?? mainAction}>
-      <StepTitle title={t(`labels.${kind}.title`)} />
-      <TextField
-        ref={inputRef}
-        label={t(`labels.${kind}.field`)}
-        hint={t(`labels.${kind}.hint`)}
-        error={error && describeError(t, error)}
-        value={text}
-        onChangeText={setText}
-        onSubmitEditing={({ nativeEvent }) => handleEnter(nativeEvent.text)}
-        submitBehavior="submit"
-        selectTextOnFocus
-        autoCapitalize="characters"
-        autoComplete="off"
-        autoCorrect={false}
-        enterKeyHint="next"
-        trailing={
-          hasText && <IconButton icon="scan-outline" label={scanLabel} onPress={openScanner} />
-        }
-      />
-      {notice || (
-        <Card style={styles.advice}>
-          <LabelDrawing kind={kind} />
-          <AppText variant="detail" color="textMuted" align="center">
-            {t(`labels.${kind}.advice`)}
-          </AppText>
-        </Card>
-      )}
-      {kind === 'logger' && <NearbyLoggersRow onSelect={submitLabel} />}
-    </Screen>
+    <TextField
+      ref={inputRef}
+      label={t(`labels.${kind}.field`)}
+      hint={t(`labels.${kind}.hint`)}
+      error={error && describeError(t, error)}
+      value={text}
+      onChangeText={setText}
+      onSubmitEditing={({ nativeEvent }) => handleEnter(nativeEvent.text)}
+      submitBehavior="submit"
+      selectTextOnFocus
+      autoCapitalize="characters"
+      autoComplete="off"
+      autoCorrect={false}
+      enterKeyHint="next"
+      trailing={
+        text.trim() !== '' && (
+          <IconButton icon="scan-outline" label={t(`labels.${kind}.scan`)} onPress={openScanner} />
+        )
+      }
+    />
   );
 }
 
