@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
 
-import { fill, findByName, press, test } from './support/browser';
+import { fillField, findByName, pressControl, test } from './support/browser';
 import { listAccessibilityViolations, listClippedTexts, scaleFonts } from './support/layoutChecks';
 
 const OUTPUT_DIRECTORY = 'output/screenshots';
@@ -11,9 +11,9 @@ const scenarios = JSON.parse(process.env.SCENARIOS);
 
 async function performStep(page, step, stepIndex) {
   if ('press' in step) {
-    await press(page, step.press);
+    await pressControl(page, step.press);
   } else if ('fill' in step) {
-    await fill(page, step.fill, step.value);
+    await fillField(page, step.fill, step.value);
   } else if ('waitFor' in step) {
     const text = page.getByText(step.waitFor).or(page.getByLabel(step.waitFor));
     await expect(text.filter({ visible: true }).first()).toBeVisible();

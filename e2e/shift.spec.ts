@@ -2,7 +2,7 @@ import { expect } from '@playwright/test';
 
 import { TEST_LOGINS } from '@/dev/testLogins';
 
-import { fill, findByName, press, test } from './support/browser';
+import { fillField, findByName, pressControl, test } from './support/browser';
 import {
   createShipmentId,
   downloadCsvLines,
@@ -19,9 +19,9 @@ import {
 test('the real server refuses a wrong password', async ({ page }) => {
   await page.goto('/');
 
-  await fill(page, 'E-mail', 'nobody@example.com');
-  await fill(page, 'Password', 'not-the-password');
-  await press(page, 'Sign in');
+  await fillField(page, 'E-mail', 'nobody@example.com');
+  await fillField(page, 'Password', 'not-the-password');
+  await pressControl(page, 'Sign in');
 
   await expect(page.getByText('Invalid credentials')).toBeVisible();
 });
@@ -33,7 +33,7 @@ test('an operator gets and uploads a CSV of 56,001 lines', async ({ page }) => {
   await registerByTyping(page, logger);
   await pressLoggerControl(page, logger.mac, 'Simulate trip: 56,000 readings');
 
-  await press(page, `Extract ${logger.shipmentId}`);
+  await pressControl(page, `Extract ${logger.shipmentId}`);
   await waitForSessionDetail(page);
 
   const lines = await downloadCsvLines(page);
@@ -63,14 +63,14 @@ test('a trip that a second phone extracts offline reaches the supervisor', async
     await signIn(page, TEST_LOGINS.destination);
     await feedResponse;
     await toggleNetwork(page);
-    await press(page, 'Receive');
-    await press(page, 'Type it instead');
-    await fill(page, 'MAC address', logger.mac);
-    await press(page, 'Continue');
-    await fill(page, 'Shipment ID', logger.shipmentId);
-    await press(page, 'Continue');
+    await pressControl(page, 'Receive');
+    await pressControl(page, 'Type it instead');
+    await fillField(page, 'MAC address', logger.mac);
+    await pressControl(page, 'Continue');
+    await fillField(page, 'Shipment ID', logger.shipmentId);
+    await pressControl(page, 'Continue');
     await expect(page.getByText('Registration found')).toBeVisible();
-    await press(page, 'Extract readings');
+    await pressControl(page, 'Extract readings');
     await waitForSessionDetail(page);
     await restartApp(page);
     await expect(findByName(page, 'Offline · 2 files waiting')).toBeVisible();

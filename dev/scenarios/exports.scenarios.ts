@@ -22,7 +22,7 @@ export const scenarios: Scenario[] = [
       services.publicDirectory.isWritable = false;
       return addSessionRoute(services);
     },
-    steps: [{ scrollTo: 'Try again' }],
+    steps: [{ scrollTo: 'Retry' }],
   },
   {
     name: 'devices-directory-revoked',

@@ -1,4 +1,3 @@
-
 import type { FakeServices } from '@/dev/fakes/createFakeServices';
 import { addBuildingSession, addFailedSession } from '@/dev/fixtures/completedSession';
 import { addDeployedLogger } from '@/dev/fixtures/deployedLogger';
@@ -11,6 +10,7 @@ import { MS_PER_HOUR } from '@/src/domain/units';
 import { sleep } from '@/src/services/platform/clock';
 
 import type { Scenario, ScenarioStep } from './scenario';
+import { shortenTimers } from './shortenTimers';
 
 /** A real link's, so that a transfer lasts for two minutes. */
 const CONNECTION_INTERVAL_MS = 30;
@@ -52,13 +52,6 @@ function waitMs(delayMs: number): ScenarioStep {
   return { run: (services) => sleep(services.clock, delayMs) };
 }
 
-/** Skips the 20 s of retries that a missing logger takes. */
-function speedUpTimers(services: FakeServices): void {
-  const { clock } = services;
-  const setTimer = clock.setTimer.bind(clock);
-  clock.setTimer = (callback, delayMs) => setTimer(callback, delayMs / 20);
-}
-
 export const scenarios: Scenario[] = [
   {
     name: 'extract-searching',
@@ -88,7 +81,7 @@ export const scenarios: Scenario[] = [
   {
     name: 'extract-not-found',
     async prepare(services) {
-      speedUpTimers(services);
+      shortenTimers(services, 20);
       await addSignedInUser(services);
       return `/extract/${addLoggerRow(services).id}`;
     },
@@ -100,7 +93,7 @@ export const scenarios: Scenario[] = [
       const { device, row } = await addDeployedLogger(services, { readingCount: 2016 });
       device.faults.disconnectAtFraction = 0.7;
       device.faults.outageMs = MS_PER_HOUR;
-      speedUpTimers(services);
+      shortenTimers(services, 20);
       return `/extract/${row.id}`;
     },
     steps: [{ waitFor: 'Resume' }],

@@ -1,4 +1,3 @@
-
 import type { FakeServices } from '@/dev/fakes/createFakeServices';
 import { addLoggerRow, LOGGER_MAC, SHIPMENT_ID } from '@/dev/fixtures/loggerRow';
 import { addSignedInUser } from '@/dev/fixtures/signedInUser';
@@ -7,6 +6,7 @@ import { SECONDS_PER_DAY } from '@/src/domain/units';
 import type { BluetoothStatus } from '@/src/services/platform/bluetoothAccess';
 
 import type { Scenario, ScenarioStep } from './scenario';
+import { shortenTimers } from './shortenTimers';
 
 const TO_LOGGER_STEP: ScenarioStep[] = [
   { fill: 'Shipment ID', value: SHIPMENT_ID },
@@ -46,12 +46,6 @@ function createScenario(
   };
 }
 
-/** Lets the 20 s search end within the step timeout. */
-function shortenTimers({ clock }: FakeServices): void {
-  const setTimer = clock.setTimer.bind(clock);
-  clock.setTimer = (callback, delayMs) => setTimer(callback, delayMs / 50);
-}
-
 export const scenarios: Scenario[] = [
   createScenario('shipment', []),
   createScenario('logger-invalid', [
@@ -76,7 +70,7 @@ export const scenarios: Scenario[] = [
   createScenario('done', [...TO_DEVICE_STEPS, { waitFor: 'is deployed' }]),
   createScenario('not-found', [...TO_DEVICE_STEPS, { waitFor: 'Retry' }], (logger, services) => {
     logger.faults.isOutOfRange = true;
-    shortenTimers(services);
+    shortenTimers(services, 50);
   }),
   createScenario('failed', [...TO_DEVICE_STEPS, { waitFor: 'Retry' }], (logger) => {
     logger.faults.rejectedCommands = ['erase'];

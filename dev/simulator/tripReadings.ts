@@ -1,3 +1,5 @@
+import { SECONDS_PER_DAY } from '@/src/domain/units';
+
 import type { SimulatedReading } from './loggerMemory';
 
 export interface TripOptions {
@@ -12,9 +14,8 @@ interface TripTiming {
   intervalSec: number;
 }
 
-const DAY_SEC = 86_400;
 const COMPRESSOR_CYCLE_SEC = 9300;
-const ROUTE_CYCLE_SEC = 11 * DAY_SEC;
+const ROUTE_CYCLE_SEC = 11 * SECONDS_PER_DAY;
 const EXCURSION_RISE_C = 6.5;
 
 /** Models a refrigerated load. Without an excursion it stays within 2 °C of the base temperature. */
@@ -32,7 +33,7 @@ export function createTripReadings(
       ? EXCURSION_RISE_C * Math.exp(-(((index - excursionIndex) / excursionWidth) ** 2))
       : 0;
     const deviationC =
-      0.7 * getWave(DAY_SEC) +
+      0.7 * getWave(SECONDS_PER_DAY) +
       0.25 * getWave(COMPRESSOR_CYCLE_SEC) +
       0.6 * getWave(ROUTE_CYCLE_SEC) +
       0.08 * getNoise(index) +

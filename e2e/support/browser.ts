@@ -35,11 +35,11 @@ export function findByName(page, name) {
     .last();
 }
 
-export async function press(page, name) {
+export async function pressControl(page, name) {
   await findByName(page, name).click();
 }
 
-export async function fill(page, label, value) {
+export async function fillField(page, label, value) {
   await page
     .getByLabel(label, { exact: true })
     .and(page.locator('input, textarea'))

@@ -3,7 +3,7 @@ import { readFile } from 'node:fs/promises';
 
 import { expect } from '@playwright/test';
 
-import { fill, findByName, press } from './browser';
+import { fillField, findByName, pressControl } from './browser';
 
 /** The preview saves its phone at this pace, so a restart must wait for it. */
 const SAVE_DELAY_MS = 600;
@@ -15,45 +15,45 @@ export function createShipmentId() {
 }
 
 export async function signIn(page, { email, password }) {
-  await fill(page, 'E-mail', email);
-  await fill(page, 'Password', password);
-  await press(page, 'Sign in');
+  await fillField(page, 'E-mail', email);
+  await fillField(page, 'Password', password);
+  await pressControl(page, 'Sign in');
   await expect(page.getByRole('heading', { name: 'Devices' })).toBeVisible();
 }
 
 export async function openDrawerScreen(page, name) {
-  await press(page, 'Open menu');
+  await pressControl(page, 'Open menu');
   await page.getByRole('tab', { name }).click();
 }
 
 export async function registerByTyping(page, { shipmentId, mac }) {
-  await press(page, 'Register logger');
-  await fill(page, 'Shipment ID', shipmentId);
-  await press(page, 'Continue');
-  await fill(page, 'MAC address', mac);
-  await press(page, 'Continue');
-  await press(page, '5 min');
-  await press(page, 'Continue');
-  await press(page, 'Erase and register');
+  await pressControl(page, 'Register logger');
+  await fillField(page, 'Shipment ID', shipmentId);
+  await pressControl(page, 'Continue');
+  await fillField(page, 'MAC address', mac);
+  await pressControl(page, 'Continue');
+  await pressControl(page, '5 min');
+  await pressControl(page, 'Continue');
+  await pressControl(page, 'Erase and register');
   await expect(findByName(page, `Extract ${shipmentId}`)).toBeVisible();
 }
 
 export async function pressLoggerControl(page, mac, name) {
-  await press(page, 'Open simulator');
+  await pressControl(page, 'Open simulator');
   await page.getByRole('group', { name: mac }).getByText(name).click();
-  await press(page, 'Back to the app');
+  await pressControl(page, 'Back to the app');
 }
 
 export async function toggleNetwork(page) {
-  await press(page, 'Open simulator');
-  await press(page, 'Network');
-  await press(page, 'Back to the app');
+  await pressControl(page, 'Open simulator');
+  await pressControl(page, 'Network');
+  await pressControl(page, 'Back to the app');
 }
 
 export async function switchToDestinationPhone(page) {
   await page.waitForTimeout(SAVE_DELAY_MS);
-  await press(page, 'Open simulator');
-  await press(page, 'Switch to the destination phone');
+  await pressControl(page, 'Open simulator');
+  await pressControl(page, 'Switch to the destination phone');
 }
 
 export async function restartApp(page) {
@@ -67,7 +67,7 @@ export async function waitForSessionDetail(page) {
 
 export async function downloadCsvLines(page) {
   const downloadEvent = page.waitForEvent('download');
-  await press(page, 'Open CSV');
+  await pressControl(page, 'Open CSV');
   const download = await downloadEvent;
   return (await readFile(await download.path(), 'utf8')).trimEnd().split('\n');
 }

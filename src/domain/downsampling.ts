@@ -1,5 +1,6 @@
 import type { ChartSeries } from './chartSeries';
-import { HUMIDITY_SCALE, MISSING_VALUE, type Readings, TEMPERATURE_SCALE } from './readings';
+import { QUANTITY_SCALES } from './quantities';
+import { MISSING_VALUE, type Readings } from './readings';
 import type { Quantity } from './tripSummary';
 
 const MAX_STEP_INTERVALS = 1.5;
@@ -19,7 +20,7 @@ export function downsampleReadings(
   { intervalSec, bucketCount }: DownsamplingOptions,
 ): ChartSeries {
   const values = quantity === 'temperature' ? readings.temperaturesCenti : readings.humiditiesDeci;
-  const divisor = quantity === 'temperature' ? TEMPERATURE_SCALE : HUMIDITY_SCALE;
+  const divisor = QUANTITY_SCALES[quantity];
   const selectedSeqs = selectSeqs(values, bucketCount);
 
   const series: ChartSeries = [];

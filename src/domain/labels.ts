@@ -26,7 +26,7 @@ const KBEACON_MAC_PREFIX = 'BC:57:29';
  */
 export function parseShipmentLabel(text: string, mac?: string): string {
   if (isLoggerLabel(text, mac)) {
-    throw new AppError('shipmentIsLoggerLabel', `Shipment label ${quote(text)} holds a MAC`);
+    throw new AppError('shipmentIsLoggerLabel', `Shipment label ${quoteText(text)} holds a MAC`);
   }
   const markedSscc = findMarkedSscc(text);
   if (markedSscc !== null && !hasValidCheckDigit(markedSscc)) {
@@ -34,7 +34,7 @@ export function parseShipmentLabel(text: string, mac?: string): string {
   }
   const shipmentId = findShipmentId(text);
   if (shipmentId === null) {
-    throw new AppError('shipmentInvalid', `Shipment label ${quote(text)} fails ${SHIPMENT_ID}`);
+    throw new AppError('shipmentInvalid', `Shipment label ${quoteText(text)} fails ${SHIPMENT_ID}`);
   }
   return shipmentId;
 }
@@ -45,11 +45,14 @@ export function parseShipmentLabel(text: string, mac?: string): string {
  */
 export function parseMacLabel(text: string, shipmentId?: string): LoggerLabel {
   if (findShipmentId(text) === shipmentId) {
-    throw new AppError('macIsShipmentLabel', `MAC label ${quote(text)} is shipment ${shipmentId}`);
+    throw new AppError(
+      'macIsShipmentLabel',
+      `MAC label ${quoteText(text)} is shipment ${shipmentId}`,
+    );
   }
   const mac = findMac(text);
   if (mac === null) {
-    throw new AppError('macInvalid', `MAC label ${quote(text)} does not hold exactly one MAC`);
+    throw new AppError('macInvalid', `MAC label ${quoteText(text)} does not hold exactly one MAC`);
   }
   return { mac, serial: SERIAL_FIELD.exec(text)?.[1] ?? null };
 }
@@ -136,6 +139,6 @@ function getPayload(text: string): string {
   return text.trim().replace(SYMBOLOGY_PREFIX, '').trim();
 }
 
-function quote(text: string): string {
+function quoteText(text: string): string {
   return JSON.stringify(text);
 }

@@ -2,6 +2,15 @@ import type { Limits } from './limits';
 import { HUMIDITY_SCALE, MISSING_VALUE, type Readings, TEMPERATURE_SCALE } from './readings';
 import type { Excursion, Quantity } from './tripSummary';
 
+/** A stored integer divided by its scale gives °C or %RH. */
+export const QUANTITY_SCALES: Record<Quantity, number> = {
+  temperature: TEMPERATURE_SCALE,
+  humidity: HUMIDITY_SCALE,
+};
+
+/** The precision with which readings are stored. */
+export const FRACTION_DIGITS: Record<Quantity, number> = { temperature: 2, humidity: 1 };
+
 /** One quantity's stored integers and its limits. Dividing by `scale` gives °C or %RH. */
 export interface QuantityColumn {
   values: Int16Array;

@@ -1,12 +1,6 @@
 import { HUMIDITY_SCALE, MISSING_VALUE, TEMPERATURE_SCALE } from './readings';
 import { MS_PER_SECOND } from './units';
 
-/** Uses a dot in every locale, and drops the sign of a value that rounds to zero. */
-export function formatDecimal(value: number, fractionDigits: number): string {
-  const text = value.toFixed(fractionDigits);
-  return Number(text) === 0 ? text.replace('-', '') : text;
-}
-
 /** Returns the CSV field: °C with 2 decimals, or an empty string for a missing value. */
 export function formatTemperatureField(temperatureCenti: number): string {
   return temperatureCenti === MISSING_VALUE

@@ -1,5 +1,7 @@
 import type { TFunction } from 'i18next';
 
+import { FRACTION_DIGITS } from '@/src/domain/quantities';
+import type { Quantity } from '@/src/domain/tripSummary';
 import { SECONDS_PER_DAY, SECONDS_PER_HOUR, SECONDS_PER_MINUTE } from '@/src/domain/units';
 
 const MISSING_VALUE_TEXT = '–';
@@ -14,6 +16,8 @@ export interface NumberFormatters {
   formatTemperature: (celsius: number | null, fractionDigits?: number) => string;
   /** "48.2 %RH". */
   formatHumidity: (percent: number | null, fractionDigits?: number) => string;
+  /** "4.50 °C" or "48.0 %RH": with the precision at which the quantity is stored. */
+  formatReading: (quantity: Quantity, value: number) => string;
   /** "2 to 8 °C". */
   formatTemperatureRange: (lowC: number, highC: number, fractionDigits?: number) => string;
   /** "0 to 100 %RH". */
@@ -56,7 +60,7 @@ export function createNumberFormatters(t: TFunction, locale: string): NumberForm
     });
   }
 
-  function formatQuantity(value: number | null, unit: string, fractionDigits?: number): string {
+  function formatWithUnit(value: number | null, unit: string, fractionDigits?: number): string {
     return value === null ? MISSING_VALUE_TEXT : `${formatNumber(value, fractionDigits)} ${unit}`;
   }
 
@@ -70,33 +74,39 @@ export function createNumberFormatters(t: TFunction, locale: string): NumberForm
     ];
     const texts = parts
       .filter(([value]) => value > 0)
-      .map(([value, unit]) => formatQuantity(value, unit));
+      .map(([value, unit]) => formatWithUnit(value, unit));
     return texts.length === 0 ? '0 s' : texts.join(' ');
   }
 
   function formatByteSize(sizeBytes: number): string {
     const kilobytes = Math.ceil(sizeBytes / BYTES_PER_KILOBYTE);
     return kilobytes < BYTES_PER_MEGABYTE / BYTES_PER_KILOBYTE
-      ? formatQuantity(kilobytes, 'kB')
-      : formatQuantity(sizeBytes / BYTES_PER_MEGABYTE, 'MB', 1);
+      ? formatWithUnit(kilobytes, 'kB')
+      : formatWithUnit(sizeBytes / BYTES_PER_MEGABYTE, 'MB', 1);
   }
 
   const humidityUnit = t('common.humidityUnit');
   return {
     formatNumber,
-    formatTemperature: (celsius, fractionDigits) => formatQuantity(celsius, '°C', fractionDigits),
+    formatTemperature: (celsius, fractionDigits) => formatWithUnit(celsius, '°C', fractionDigits),
     formatHumidity: (percent, fractionDigits) =>
-      formatQuantity(percent, humidityUnit, fractionDigits),
+      formatWithUnit(percent, humidityUnit, fractionDigits),
+    formatReading: (quantity, value) =>
+      formatWithUnit(
+        value,
+        quantity === 'temperature' ? '°C' : humidityUnit,
+        FRACTION_DIGITS[quantity],
+      ),
     formatTemperatureRange: (lowC, highC, fractionDigits) =>
       `${formatRange(lowC, highC, fractionDigits)} °C`,
     formatHumidityRange: (low, high, fractionDigits) =>
       `${formatRange(low, high, fractionDigits)} ${humidityUnit}`,
-    formatPercent: (percent) => formatQuantity(percent, '%', 0),
+    formatPercent: (percent) => formatWithUnit(percent, '%', 0),
     formatDuration,
     formatInterval: (intervalSec) =>
       intervalSec % SECONDS_PER_MINUTE === 0
-        ? formatQuantity(intervalSec / SECONDS_PER_MINUTE, 'min')
-        : formatQuantity(intervalSec, 's'),
+        ? formatWithUnit(intervalSec / SECONDS_PER_MINUTE, 'min')
+        : formatWithUnit(intervalSec, 's'),
     formatByteSize,
   };
 }

@@ -21,7 +21,7 @@ const SECTIONS_BOTTOM = REVIEW_LINE_Y - 26;
 const STATISTICS_COLUMN_SHARES = [0.17, 0.19, 0.08, 0.08, 0.08, 0.08, 0.16, 0.16];
 const EXCURSION_COLUMN_SHARES = [0.2, 0.26, 0.26, 0.16, 0.12];
 
-/** Both charts together. They shrink when many warnings take the room. */
+/** Both charts together. They shrink when the status block lists many warnings. */
 const CHARTS_HEIGHT = { preferred: 225, max: 290 };
 const TEMPERATURE_CHART_SHARE = 0.6;
 const MIN_EXCURSION_ROW_COUNT = 3;

@@ -43,10 +43,10 @@ export interface ColumnEdge {
   align: 'left' | 'right';
 }
 
-type MeasureText = (text: string) => number;
+type TextMeasurer = (text: string) => number;
 
 /** Characters are measured singly, because pdf-lib adds kerning that `TJ` does not apply. */
-function createTextMeasure(font: PDFFont): MeasureText {
+function createTextMeasurer(font: PDFFont): TextMeasurer {
   const measureCharacter = memoize(
     (text: string) => font.widthOfTextAtSize(text, FONT_SIZE) + (text === ' ' ? WORD_SPACING : 0),
   );
@@ -54,7 +54,7 @@ function createTextMeasure(font: PDFFont): MeasureText {
 }
 
 export function listColumnEdges(font: PDFFont): ColumnEdge[] {
-  const measureText = createTextMeasure(font);
+  const measureText = createTextMeasurer(font);
   let left = 0;
   return (Object.keys(TABLE_COLUMNS) as TableColumn[]).map((column) => {
     const { sample, align } = TABLE_COLUMNS[column];
@@ -67,7 +67,7 @@ export function listColumnEdges(font: PDFFont): ColumnEdge[] {
 /** Formatting is the main cost without a JIT, so each distinct field is encoded once. */
 export function createRowsEncoder(table: DataTableContent, font: PDFFont): RowsEncoder {
   const { readings, limits, markers, getOffsetSec } = table;
-  const measureText = createTextMeasure(font);
+  const measureText = createTextMeasurer(font);
   const encodePadding = (column: TableColumn, text: string): string =>
     encodeAdvance(measureText(TABLE_COLUMNS[column].sample) - measureText(text));
 

@@ -8,7 +8,7 @@ import { useFormatters } from '@/src/shared/hooks/useFormatters';
 import { describeExcursion } from '@/src/utils/describeTrip';
 
 import { ListRow } from './ListRow';
-import { DIRECTION_ICONS, FRACTION_DIGITS } from './quantityValues';
+import { DIRECTION_ICONS } from './quantityValues';
 
 interface ExcursionRowProps {
   excursion: Excursion;
@@ -17,9 +17,8 @@ interface ExcursionRowProps {
 
 export function ExcursionRow({ excursion, onPress }: ExcursionRowProps): ReactElement {
   const { t } = useTranslation();
-  const { formatDateTime, formatDuration, formatHumidity, formatTemperature } = useFormatters();
+  const { formatDateTime, formatDuration, formatReading } = useFormatters();
   const { quantity, direction, isBoundary } = excursion;
-  const formatValue = quantity === 'temperature' ? formatTemperature : formatHumidity;
   const startKey = isBoundary ? 'sessions.excursions.boundaryStart' : 'sessions.excursions.start';
 
   return (
@@ -30,7 +29,7 @@ export function ExcursionRow({ excursion, onPress }: ExcursionRowProps): ReactEl
       title={describeExcursion(t, excursion)}
       subtitle={t('sessions.excursions.summary', {
         duration: formatDuration(excursion.durationSec),
-        peak: formatValue(excursion.peak, FRACTION_DIGITS[quantity]),
+        peak: formatReading(quantity, excursion.peak),
       })}
       onPress={onPress}
     >

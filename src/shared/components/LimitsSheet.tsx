@@ -74,12 +74,12 @@ function OpenLimitsSheet({
       }
     >
       <PresetGrid form={form} defaultLimits={defaultLimits} />
-      <SectionLabel title={t('settings.limits.temperature')} />
+      <SectionLabel title={t('sessions.quantities.temperature')} />
       <View style={styles.fieldRow}>
         <LimitInput form={form} field="tempLowC" />
         <LimitInput form={form} field="tempHighC" />
       </View>
-      <SectionLabel title={t('settings.limits.humidity')} />
+      <SectionLabel title={t('sessions.quantities.humidity')} />
       <View style={styles.fieldRow}>
         <LimitInput form={form} field="rhLow" />
         <LimitInput form={form} field="rhHigh" />

@@ -6,14 +6,12 @@ import { Touchable } from '@/src/shared/atoms/Touchable';
 import { createStylesHook } from '@/src/shared/theme/createStylesHook';
 import { RADIUS, SPACING } from '@/src/shared/theme/tokens';
 
-import type { SingleChoiceProps } from './option';
+import type { RadioGroupProps } from './option';
 
 /** From this font scale on, the grid has half as many columns. */
 const LARGE_FONT_SCALE = 1.3;
 
-interface OptionGridProps<Value> extends SingleChoiceProps<Value> {
-  /** Names the group for screen readers. */
-  label: string;
+interface OptionGridProps<Value> extends RadioGroupProps<Value> {
   columnCount?: number;
 }
 

@@ -54,7 +54,7 @@ export function PublicDirectoryNotice(): ReactElement | null {
         title={t('exports.notice.failedTitle')}
         message={`${t('exports.notice.failedText')} ${waitingText}`}
         action={{
-          label: t('exports.notice.retry'),
+          label: t('common.retry'),
           onPress: retry.run,
           isLoading: retry.isPending,
         }}

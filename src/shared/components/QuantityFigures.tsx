@@ -2,11 +2,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Limits } from '@/src/domain/limits';
+import { FRACTION_DIGITS } from '@/src/domain/quantities';
 import type { Quantity, Statistics } from '@/src/domain/tripSummary';
 import { useFormatters } from '@/src/shared/hooks/useFormatters';
 
 import { type Figure, FigureRow } from './FigureRow';
-import { findLimitDirection, FRACTION_DIGITS } from './quantityValues';
+import { findLimitDirection } from './quantityValues';
 
 const STATISTIC_FIELDS = {
   temperature: [

@@ -7,19 +7,14 @@ import { Touchable } from '@/src/shared/atoms/Touchable';
 import { createStylesHook } from '@/src/shared/theme/createStylesHook';
 import { RADIUS, SPACING, TARGET_SIZE } from '@/src/shared/theme/tokens';
 
-import type { SingleChoiceProps } from './option';
-
-interface RadioListProps<Value> extends SingleChoiceProps<Value> {
-  /** Names the group for screen readers. */
-  label: string;
-}
+import type { RadioGroupProps } from './option';
 
 export function RadioList<Value extends string | number>({
   label,
   options,
   value,
   onChange,
-}: RadioListProps<Value>): ReactElement {
+}: RadioGroupProps<Value>): ReactElement {
   const styles = useStyles();
   return (
     <View role="radiogroup" aria-label={label} style={styles.list}>

@@ -6,21 +6,16 @@ import { Touchable } from '@/src/shared/atoms/Touchable';
 import { createStylesHook } from '@/src/shared/theme/createStylesHook';
 import { RADIUS, SPACING, TARGET_SIZE } from '@/src/shared/theme/tokens';
 
-import type { SingleChoiceProps } from './option';
+import type { RadioGroupProps } from './option';
 
 const SEGMENT_INSET = 3;
-
-interface SegmentedControlProps<Value> extends SingleChoiceProps<Value> {
-  /** Names the group for screen readers. */
-  label: string;
-}
 
 export function SegmentedControl<Value extends string | number>({
   label,
   options,
   value,
   onChange,
-}: SegmentedControlProps<Value>): ReactElement {
+}: RadioGroupProps<Value>): ReactElement {
   const styles = useStyles();
   return (
     <View role="radiogroup" aria-label={label} style={styles.track}>

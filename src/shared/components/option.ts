@@ -11,3 +11,8 @@ export interface SingleChoiceProps<Value> {
   value: Value | null;
   onChange: (value: Value) => void;
 }
+
+export interface RadioGroupProps<Value> extends SingleChoiceProps<Value> {
+  /** Names the group for screen readers. */
+  label: string;
+}

@@ -2,9 +2,6 @@ import { getLimitRange } from '@/src/domain/chartAxes';
 import type { Limits } from '@/src/domain/limits';
 import type { Excursion, Quantity } from '@/src/domain/tripSummary';
 
-/** The precision with which readings are stored. */
-export const FRACTION_DIGITS: Record<Quantity, number> = { temperature: 2, humidity: 1 };
-
 /** `value` is in °C or %RH. A missing value is beyond neither limit. */
 export function findLimitDirection(
   value: number | null,

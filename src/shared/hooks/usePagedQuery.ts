@@ -4,7 +4,7 @@ import type { PlatformServices } from '@/src/services/platform/platformServices'
 
 import { useDatabaseQuery } from './useDatabaseQuery';
 
-export const PAGE_SIZE = 20;
+const PAGE_SIZE = 20;
 
 type PagedQuery<Row> = (services: PlatformServices, limit: number) => Row[];
 

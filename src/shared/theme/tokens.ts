@@ -69,7 +69,7 @@ export const TONES: Record<Tone, { foreground: ColorName; background: ColorName 
 /** In dp. `lg` is the screen gutter. */
 export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
 
-export const RADIUS = { tile: 12, control: 14, card: 18, sheet: 24, pill: 999 } as const;
+export const RADIUS = { control: 14, card: 18, sheet: 24, pill: 999 } as const;
 
 /** Minimum touch targets in dp, sized for a gloved hand. */
 export const TARGET_SIZE = { regular: 48, large: 56 } as const;

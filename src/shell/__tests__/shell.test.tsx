@@ -5,6 +5,7 @@ import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 import { addCompletedSession } from '@/dev/fixtures/completedSession';
 import { addSignedInUser } from '@/dev/fixtures/signedInUser';
 import { createScreenServices, renderApp, runUntilSettled } from '@/dev/testing/renderApp';
+import { pressButton } from '@/dev/testing/screenActions';
 import { getCurrentUser } from '@/src/features/auth/services/currentUser';
 import { signOut } from '@/src/features/auth/services/signOut';
 import { saveSettings } from '@/src/features/settings/services/settingsStore';
@@ -19,10 +20,6 @@ beforeEach(async () => {
 });
 
 afterEach(() => jest.restoreAllMocks());
-
-function pressButton(name) {
-  return fireEvent.press(screen.getByRole('button', { name }));
-}
 
 test('a link opens Sign-in if nobody is signed in', async () => {
   await renderApp(services, '/sessions');

@@ -46,7 +46,7 @@ export function DrawerMenu({ state, navigation }: DrawerContentComponentProps): 
         {DRAWER_DESTINATIONS.map(({ routeName, labelKey, icon }) => (
           <DrawerMenuItem
             key={routeName}
-            label={t(`shell.destinations.${labelKey}`)}
+            label={t(labelKey)}
             icon={icon}
             isSelected={routeName === currentRouteName}
             badge={routeName === 'upload-queue' && <UnsentBadge />}

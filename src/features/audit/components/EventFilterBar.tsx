@@ -32,7 +32,7 @@ export function EventFilterBar({
       <SearchField
         value={filter.search}
         onChangeText={(search) => onChange({ search })}
-        placeholder={t('audit.searchPlaceholder')}
+        placeholder={t('common.searchPlaceholder')}
       />
       <ScrollView
         horizontal

@@ -34,12 +34,12 @@ test('a revoked directory says how many files are waiting', async () => {
   expect(await screen.findByText(/2 files are waiting to be copied/)).toBeOnTheScreen();
 });
 
-test('Try again makes the copies that failed', async () => {
+test('Retry makes the copies that failed', async () => {
   services.publicDirectory.isWritable = false;
   await openNewSession();
   services.publicDirectory.isWritable = true;
 
-  await fireEvent.press(await screen.findByRole('button', { name: 'Try again' }));
+  await fireEvent.press(await screen.findByRole('button', { name: 'Retry' }));
 
   expect(await screen.findByText('On this phone in Documents › SHP-20418')).toBeOnTheScreen();
 });

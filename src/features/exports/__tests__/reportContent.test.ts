@@ -107,9 +107,12 @@ test('page 1 lists the longest excursion first, with the total count', async () 
 
 test('the chart shows one high and one low reading among 56,000', async () => {
   const outliers = { 10_001: 12, 40_003: -1 };
-  const temperaturesC = (seq) => outliers[seq] ?? 5;
+  const getTemperatureC = (seq) => outliers[seq] ?? 5;
 
-  const pdfBytes = await buildPdf(services, { readingCount: 56_000, temperaturesC });
+  const pdfBytes = await buildPdf(services, {
+    readingCount: 56_000,
+    temperaturesC: getTemperatureC,
+  });
 
   const words = readWords(pdfBytes);
   const isInChart = ({ y }) =>

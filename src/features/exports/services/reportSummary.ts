@@ -137,9 +137,7 @@ function describeExcursions(context: ReportContext): ExcursionsContent {
       formatTime(excursion.startAt),
       formatTime(excursion.endAt),
       formatters.formatDuration(excursion.durationSec),
-      excursion.quantity === 'temperature'
-        ? formatters.formatTemperature(excursion.peak, 2)
-        : formatters.formatHumidity(excursion.peak, 1),
+      formatters.formatReading(excursion.quantity, excursion.peak),
     ]),
     describeTotal(shownCount) {
       if (totalCount === 0) {

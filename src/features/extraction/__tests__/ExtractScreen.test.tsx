@@ -154,7 +154,7 @@ describe('Bluetooth', () => {
 });
 
 describe('after a failure', () => {
-  async function loseLoggerHalfWay() {
+  async function interruptTransfer() {
     await openExtract({}, { disconnectAtFraction: 0.5, outageMs: LONG_OUTAGE_MS });
     await advanceTime(LONG_OUTAGE_MS + 1000);
   }
@@ -171,7 +171,7 @@ describe('after a failure', () => {
   });
 
   test('Resume completes the same session', async () => {
-    await loseLoggerHalfWay();
+    await interruptTransfer();
     expect(screen.getByText('399 of 1,000 readings')).toBeOnTheScreen();
 
     await pressButton('Resume');
@@ -180,7 +180,7 @@ describe('after a failure', () => {
   });
 
   test('the received readings can be saved as partial files', async () => {
-    await loseLoggerHalfWay();
+    await interruptTransfer();
     await pressButton('Save partial files');
     await advanceTime(5000);
 

@@ -24,7 +24,7 @@ test('acceptance check 6: a 10 s outage resumes at the last seq without duplicat
 
   expect(await readCsv(services, session)).toBe(expectedCsv);
   expect(phases).toContain('reconnecting');
-  // An undisturbed transfer takes 11. One request is lost, and the next asks for half a page.
+  // An baseline transfer takes 11. One request is lost, and the next asks for half a page.
   expect(countPageReads(device)).toBe(12);
 });
 
@@ -54,10 +54,10 @@ test.each([
   ['the last packet', 1],
   ['the last fragment', 2],
 ])('the CSV is unchanged when %s is lost', async (_name, distanceFromEnd) => {
-  const undisturbed = await createExtractionFixture(500);
-  await undisturbed.extract();
+  const baseline = await createExtractionFixture(500);
+  await baseline.extract();
   const { services, device, extract, expectedCsv } = await createExtractionFixture(500);
-  device.faults.droppedPacketIndexes = [undisturbed.device.sentPacketCount - distanceFromEnd];
+  device.faults.droppedPacketIndexes = [baseline.device.sentPacketCount - distanceFromEnd];
   expect(await readCsv(services, await extract())).toBe(expectedCsv);
 });
 

@@ -90,7 +90,7 @@ describe('Cancel after Resume', () => {
     expect(await readCsv(services, partialSession)).toBe(partialCsv);
   });
 
-  test('leaves no verdict from a partial export that failed', async () => {
+  test('leaves no limit status from a partial export that failed', async () => {
     const { services, extract, extractUntilFailure } = await createExtractionFixture(1000);
     const { id } = await extractUntilFailure();
     services.files.capacityBytes = 0;

@@ -11,7 +11,6 @@ import { Screen } from '@/src/shared/components/Screen';
 import { showToast } from '@/src/shared/components/showToast';
 import { StackHeader } from '@/src/shared/components/StackHeader';
 import { useBluetoothStatus } from '@/src/shared/hooks/useBluetoothStatus';
-import { useLeaveGuard } from '@/src/shared/hooks/useLeaveGuard';
 import { goBack } from '@/src/shared/navigation/goBack';
 
 import { ExtractionFailure } from './ExtractionFailure';
@@ -19,6 +18,7 @@ import { ExtractionSteps } from './ExtractionSteps';
 import { ProgressCard } from './ProgressCard';
 import { StopTransferSheet } from './StopTransferSheet';
 import { useExtraction } from '../hooks/useExtraction';
+import { useLeaveGuard } from '../hooks/useLeaveGuard';
 
 export function LoggerExtraction({ logger }: { logger: LoggerRow }): ReactElement {
   const { t } = useTranslation();
@@ -43,7 +43,7 @@ export function LoggerExtraction({ logger }: { logger: LoggerRow }): ReactElemen
     }
   }, [isComplete, progress.hasMemoryChanged, t]);
 
-  function leaveAfter(endTransfer: () => void): void {
+  function endTransferAndLeave(endTransfer: () => void): void {
     endTransfer();
     leaveGuard.confirmLeave();
   }
@@ -89,8 +89,8 @@ export function LoggerExtraction({ logger }: { logger: LoggerRow }): ReactElemen
       />
       <StopTransferSheet
         isVisible={leaveGuard.isConfirming}
-        onKeep={() => leaveAfter(stopTransfer)}
-        onDiscard={() => leaveAfter(cancelTransfer)}
+        onKeep={() => endTransferAndLeave(stopTransfer)}
+        onDiscard={() => endTransferAndLeave(cancelTransfer)}
         onClose={leaveGuard.cancelLeave}
       />
     </Screen>

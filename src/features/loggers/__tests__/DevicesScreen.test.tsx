@@ -5,8 +5,8 @@ import { addCompletedSession, addFailedSession } from '@/dev/fixtures/completedS
 import { addLoggerRow } from '@/dev/fixtures/loggerRow';
 import { addQueuedFile } from '@/dev/fixtures/queuedFile';
 import { addSignedInUser } from '@/dev/fixtures/signedInUser';
-import { pressButton } from '@/dev/testing/labelActions';
 import { createScreenServices, renderApp, runUntilSettled } from '@/dev/testing/renderApp';
+import { pressButton } from '@/dev/testing/screenActions';
 
 const EMPTY_TEXT = 'No loggers yet – tap + to register one.';
 

@@ -3,8 +3,8 @@ import { fireEvent, screen, waitFor } from 'expo-router/testing-library';
 import { LOGGER_LABEL, LOGGER_MAC, SHIPMENT_ID } from '@/dev/fixtures/loggerRow';
 import { addRemoteRegistration } from '@/dev/fixtures/remoteRegistration';
 import { addSignedInUser } from '@/dev/fixtures/signedInUser';
-import { LOGGER_TIMEOUT, pressButton, scanLabel, typeLabel } from '@/dev/testing/labelActions';
 import { createScreenServices, renderApp } from '@/dev/testing/renderApp';
+import { LOGGER_TIMEOUT, pressButton, scanLabel, typeLabel } from '@/dev/testing/screenActions';
 import { LIMIT_PRESETS } from '@/src/domain/limits';
 import { sessions } from '@/src/services/db/schema/sessions';
 

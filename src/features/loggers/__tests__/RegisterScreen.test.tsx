@@ -3,14 +3,14 @@ import { act, fireEvent, screen } from 'expo-router/testing-library';
 
 import { addLoggerRow, LOGGER_LABEL, LOGGER_MAC, SHIPMENT_ID } from '@/dev/fixtures/loggerRow';
 import { addSignedInUser } from '@/dev/fixtures/signedInUser';
+import { createScreenServices, renderApp } from '@/dev/testing/renderApp';
 import {
   advanceTime,
   LOGGER_TIMEOUT,
   pressButton,
   scanLabel,
   typeLabel,
-} from '@/dev/testing/labelActions';
-import { createScreenServices, renderApp } from '@/dev/testing/renderApp';
+} from '@/dev/testing/screenActions';
 import { LIMIT_PRESETS } from '@/src/domain/limits';
 
 import { listLoggerRows, summarizeEvents } from './testSetup';

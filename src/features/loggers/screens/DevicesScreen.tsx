@@ -45,7 +45,7 @@ export function DevicesScreen(): ReactElement {
         <SearchField
           value={search}
           onChangeText={setSearch}
-          placeholder={t('loggers.devices.search')}
+          placeholder={t('common.searchPlaceholder')}
         />
       )}
     </>

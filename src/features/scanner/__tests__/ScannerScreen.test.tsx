@@ -2,8 +2,8 @@ import { act, screen } from 'expo-router/testing-library';
 
 import { LOGGER_LABEL, LOGGER_MAC, SHIPMENT_ID } from '@/dev/fixtures/loggerRow';
 import { addSignedInUser } from '@/dev/fixtures/signedInUser';
-import { advanceTime, pressButton, scanLabel } from '@/dev/testing/labelActions';
 import { createScreenServices, renderApp } from '@/dev/testing/renderApp';
+import { advanceTime, pressButton, scanLabel } from '@/dev/testing/screenActions';
 
 let services;
 

@@ -2,8 +2,8 @@ import { Camera as ExpoCamera } from 'expo-camera';
 import { act, screen } from 'expo-router/testing-library';
 
 import { addSignedInUser } from '@/dev/fixtures/signedInUser';
-import { advanceTime, pressButton } from '@/dev/testing/labelActions';
 import { createScreenServices, renderApp } from '@/dev/testing/renderApp';
+import { advanceTime, pressButton } from '@/dev/testing/screenActions';
 import { nativeCamera } from '@/src/services/platform/nativeCamera';
 
 const CAPTURE_DURATION_MS = 150;

@@ -2,6 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { addCompletedSession } from '@/dev/fixtures/completedSession';
 import { createScreenServices, renderApp, runUntilSettled } from '@/dev/testing/renderApp';
+import { pressButton } from '@/dev/testing/screenActions';
 
 /** Three pages, of which the last has one reading. Reading 75 is the only excursion. */
 const THREE_PAGE_TRIP = { readingCount: 101, temperaturesC: (seq) => (seq === 74 ? 12.34 : 5) };
@@ -17,10 +18,6 @@ async function showTable(fixture, query = '') {
   const session = await runUntilSettled(addCompletedSession(services, fixture));
   await renderApp(services, `/session/${session.id}/readings${query}`);
   await screen.findByText('No.');
-}
-
-function pressButton(name) {
-  return fireEvent.press(screen.getByRole('button', { name }));
 }
 
 async function jumpToPage(pageText) {

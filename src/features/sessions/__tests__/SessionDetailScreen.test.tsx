@@ -7,6 +7,7 @@ import {
 } from '@/dev/fixtures/completedSession';
 import { addSignedInUser } from '@/dev/fixtures/signedInUser';
 import { createScreenServices, renderApp, runUntilSettled } from '@/dev/testing/renderApp';
+import { pressButton } from '@/dev/testing/screenActions';
 import {
   listSessionFiles,
   updateUploadState,
@@ -26,10 +27,6 @@ async function showSession(pendingSession) {
   const session = await runUntilSettled(pendingSession);
   await renderApp(services, `/session/${session.id}`);
   return session;
-}
-
-function pressButton(name) {
-  return fireEvent.press(screen.getByRole('button', { name }));
 }
 
 describe('a complete session', () => {
@@ -184,7 +181,7 @@ describe('a failed session', () => {
   test('saves partial files, which are marked as incomplete', async () => {
     await showSession(addFailedSession(services, PARTIAL_TRIP));
 
-    await pressButton('Save partial CSV and PDF');
+    await pressButton('Save partial files');
 
     expect(await screen.findByRole('button', { name: 'Open PDF' })).toBeOnTheScreen();
     expect(screen.getByText('Only 4 of 10 readings were received.')).toBeOnTheScreen();
@@ -196,7 +193,7 @@ describe('a failed session', () => {
     await renderApp(services, `/session/${session.id}`);
 
     expect(screen.queryByRole('button', { name: 'Resume' })).toBeNull();
-    expect(screen.getByRole('button', { name: 'Save partial CSV and PDF' })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Save partial files' })).toBeOnTheScreen();
   });
 });
 

@@ -9,7 +9,7 @@ import { useFormatters } from '@/src/shared/hooks/useFormatters';
 /** Longer than any uninterrupted transfer. */
 const MAX_TRANSFER_DURATION_MS = MS_PER_HOUR;
 
-/** A resumed session keeps the count from its start, so its verdict omits all later readings. */
+/** A resumed session keeps the count from its start, so its status omits all later readings. */
 export function LateResumeNotice({ session }: { session: SessionRow }): ReactElement | null {
   const { t } = useTranslation();
   const { formatDateTime } = useFormatters();

@@ -3,17 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { Limits } from '@/src/domain/limits';
-import { HUMIDITY_SCALE, MISSING_VALUE, TEMPERATURE_SCALE } from '@/src/domain/readings';
+import { FRACTION_DIGITS, QUANTITY_SCALES } from '@/src/domain/quantities';
+import { MISSING_VALUE } from '@/src/domain/readings';
 import type { Quantity } from '@/src/domain/tripSummary';
 import { MS_PER_SECOND, SECONDS_PER_MINUTE } from '@/src/domain/units';
 import type { SessionRow } from '@/src/services/db/schema/sessions';
 import { AppText } from '@/src/shared/atoms/AppText';
 import { Icon } from '@/src/shared/atoms/Icon';
-import {
-  DIRECTION_ICONS,
-  findLimitDirection,
-  FRACTION_DIGITS,
-} from '@/src/shared/components/quantityValues';
+import { DIRECTION_ICONS, findLimitDirection } from '@/src/shared/components/quantityValues';
 import { useFormatters } from '@/src/shared/hooks/useFormatters';
 import { createStylesHook } from '@/src/shared/theme/createStylesHook';
 import { SPACING } from '@/src/shared/theme/tokens';
@@ -23,11 +20,6 @@ import type { ReadingRow } from '../services/tripReadings';
 /** Four columns cannot wrap, so their text grows only as far as a 320 dp screen allows. */
 const CELL_TEXT = { variant: 'detail', isTabular: true, maxFontSizeMultiplier: 1.15 } as const;
 const HEADER_TEXT = { ...CELL_TEXT, variant: 'captionStrong', color: 'textMuted' } as const;
-
-const SCALES: Record<Quantity, number> = {
-  temperature: TEMPERATURE_SCALE,
-  humidity: HUMIDITY_SCALE,
-};
 
 export function ReadingsTableHeader(): ReactElement {
   const { t } = useTranslation();
@@ -85,7 +77,7 @@ function ValueCell({ quantity, storedValue, limits }: ValueCellProps): ReactElem
   const { t } = useTranslation();
   const styles = useStyles();
   const { formatNumber } = useFormatters();
-  const value = storedValue === MISSING_VALUE ? null : storedValue / SCALES[quantity];
+  const value = storedValue === MISSING_VALUE ? null : storedValue / QUANTITY_SCALES[quantity];
   const direction = findLimitDirection(value, quantity, limits);
 
   return (

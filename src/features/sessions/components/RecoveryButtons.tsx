@@ -18,7 +18,7 @@ export function RecoveryButtons({
       {savePartialFiles && (
         <Button
           variant={transferAction ? 'outline' : 'primary'}
-          label={t('sessions.actions.savePartialFiles')}
+          label={t('extraction.savePartialFiles')}
           isLoading={savePartialFiles.isPending}
           onPress={savePartialFiles.run}
         />
@@ -34,7 +34,7 @@ export function RecoveryButtons({
       {transferAction && (
         <Button
           icon="download-outline"
-          label={t(`sessions.actions.${transferAction}`)}
+          label={t(transferAction === 'resume' ? 'extraction.resume' : 'sessions.extractAgain')}
           isDisabled={savePartialFiles?.isPending}
           // Extract ends on Session Detail, so this screen need not stay below it.
           onPress={() => router.replace(`/extract/${loggerId}`)}

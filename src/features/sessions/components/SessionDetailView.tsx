@@ -5,10 +5,10 @@ import { useTranslation } from 'react-i18next';
 import { SectionLabel } from '@/src/shared/atoms/SectionLabel';
 import { EventTimeline } from '@/src/shared/components/EventTimeline';
 import { ExcursionList } from '@/src/shared/components/ExcursionList';
+import { LimitStatusSummary } from '@/src/shared/components/LimitStatusSummary';
 import { Screen } from '@/src/shared/components/Screen';
 import { StackHeader } from '@/src/shared/components/StackHeader';
 import { TripDetails } from '@/src/shared/components/TripDetails';
-import { TripVerdict } from '@/src/shared/components/TripVerdict';
 import { useFormatters } from '@/src/shared/hooks/useFormatters';
 
 import { LateResumeNotice } from './LateResumeNotice';
@@ -43,7 +43,7 @@ export function SessionDetailView({
     >
       <SessionStateNotice session={session} files={files} />
       <LateResumeNotice session={session} />
-      <TripVerdict session={session} />
+      <LimitStatusSummary session={session} />
       {hasReadings && session.stats !== null && chartSeries !== null && (
         <StatisticsCard stats={session.stats} limits={session.limits} chartSeries={chartSeries} />
       )}

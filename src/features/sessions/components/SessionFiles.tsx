@@ -8,8 +8,8 @@ import { ListGroup } from '@/src/shared/components/ListGroup';
 import { PublicDirectoryNotice } from '@/src/shared/components/PublicDirectoryNotice';
 import { useServices } from '@/src/shared/hooks/useServices';
 import { SPACING } from '@/src/shared/theme/tokens';
-import { describeFileLocation } from '@/src/utils/describeFileLocation';
 
+import { describeFileLocation } from './describeFileLocation';
 import { SessionFileRow } from './SessionFileRow';
 import { useRetryUpload } from '../hooks/useRetryUpload';
 

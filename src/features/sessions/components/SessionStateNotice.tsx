@@ -57,11 +57,11 @@ function BuildSteps({ session, files }: SessionStateNoticeProps): ReactElement {
   return (
     <StepList
       steps={[
-        { title: t('sessions.buildSteps.transfer'), state: 'done' },
-        { title: t('sessions.buildSteps.csv'), state: hasCsv ? 'done' : currentStepState },
-        { title: t('sessions.buildSteps.pdf'), state: hasCsv ? currentStepState : 'pending' },
+        { title: t('extraction.steps.transfer'), state: 'done' },
+        { title: t('extraction.steps.csv'), state: hasCsv ? 'done' : currentStepState },
+        { title: t('extraction.steps.pdf'), state: hasCsv ? currentStepState : 'pending' },
       ]}
-      footnote={t('sessions.buildSteps.footnote')}
+      footnote={t('sessions.buildFootnote')}
     />
   );
 }

@@ -7,7 +7,8 @@ import type { Quantity, Statistics } from '@/src/domain/tripSummary';
 import { Card } from '@/src/shared/atoms/Card';
 import { QuantityFigures } from '@/src/shared/components/QuantityFigures';
 import { SegmentedControl } from '@/src/shared/components/SegmentedControl';
-import { TrendChart } from '@/src/shared/components/TrendChart';
+
+import { TrendChart } from './TrendChart';
 
 const QUANTITIES: Quantity[] = ['temperature', 'humidity'];
 

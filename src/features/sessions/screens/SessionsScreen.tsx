@@ -30,7 +30,11 @@ export function SessionsScreen(): ReactElement {
 
   const controls = (
     <>
-      <SearchField value={search} onChangeText={setSearch} placeholder={t('sessions.search')} />
+      <SearchField
+        value={search}
+        onChangeText={setSearch}
+        placeholder={t('common.searchPlaceholder')}
+      />
       <SegmentedControl
         label={t('sessions.filterLabel')}
         options={FILTERS.map((value) => ({ value, label: t(`sessions.filters.${value}`) }))}

@@ -5,6 +5,7 @@ import { createLogoPng } from '@/dev/fixtures/logoPng';
 import { addQueuedFile } from '@/dev/fixtures/queuedFile';
 import { addSignedInUser } from '@/dev/fixtures/signedInUser';
 import { createScreenServices, renderApp } from '@/dev/testing/renderApp';
+import { pressButton } from '@/dev/testing/screenActions';
 import { getCurrentUser } from '@/src/features/auth/services/currentUser';
 
 import { loadSettings } from '../services/settingsStore';
@@ -19,10 +20,6 @@ beforeEach(async () => {
   await renderApp(services, '/settings');
   await screen.findByLabelText('Report title');
 });
-
-function pressButton(name) {
-  return fireEvent.press(screen.getByRole('button', { name }));
-}
 
 async function chooseOption(rowName, optionName) {
   await pressButton(rowName);

@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 
 import { APPEARANCES, LANGUAGES } from '@/src/domain/settings';
 import { ListGroup } from '@/src/shared/components/ListGroup';
-import { PublicDirectoryRow } from '@/src/shared/components/PublicDirectoryRow';
 import { ValueRow } from '@/src/shared/components/ValueRow';
 import { useServices } from '@/src/shared/hooks/useServices';
 
 import { ChoiceRow } from './ChoiceRow';
+import { PublicDirectoryRow } from './PublicDirectoryRow';
 
 export function PhoneSection(): ReactElement {
   const { t } = useTranslation();

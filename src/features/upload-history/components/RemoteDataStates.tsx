@@ -40,7 +40,7 @@ export function MissingDataState({ remote }: RemoteDataProps): ReactElement {
         tone="warning"
         title={t('history.problem.signIn')}
         message={t('history.problem.signInMessage')}
-        action={{ label: t('history.problem.signInAction'), onPress: openSignIn }}
+        action={{ label: t('auth.signIn'), onPress: openSignIn }}
       />
     );
   }

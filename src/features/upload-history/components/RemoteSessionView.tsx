@@ -6,11 +6,11 @@ import { IconTile } from '@/src/shared/atoms/IconTile';
 import { SectionLabel } from '@/src/shared/atoms/SectionLabel';
 import { EventTimeline } from '@/src/shared/components/EventTimeline';
 import { ExcursionList } from '@/src/shared/components/ExcursionList';
+import { LimitStatusSummary } from '@/src/shared/components/LimitStatusSummary';
 import { ListGroup } from '@/src/shared/components/ListGroup';
 import { ListRow } from '@/src/shared/components/ListRow';
 import { QuantityFigures } from '@/src/shared/components/QuantityFigures';
 import { TripDetails } from '@/src/shared/components/TripDetails';
-import { TripVerdict } from '@/src/shared/components/TripVerdict';
 import { FILE_KIND_ICONS } from '@/src/shared/components/UploadStateIcon';
 import { useFormatters } from '@/src/shared/hooks/useFormatters';
 import { SPACING } from '@/src/shared/theme/tokens';
@@ -31,7 +31,7 @@ export function RemoteSessionView({ session }: { session: RemoteSessionDetail })
 
   return (
     <>
-      <TripVerdict session={{ ...record, excursionTotals, loggerClockSec, phoneClockSec }} />
+      <LimitStatusSummary session={{ ...record, excursionTotals, loggerClockSec, phoneClockSec }} />
       <ServerFindings session={session} />
       {stats !== null && receivedCount > 0 && (
         <ListGroup title={t('sessions.statistics.label')} detail={readingsText}>

@@ -2,7 +2,6 @@ import type { audit as english } from '../en/audit';
 
 export const audit: typeof english = {
   title: 'Protokoll',
-  searchPlaceholder: 'Sendung oder MAC',
   export: 'Als CSV exportieren',
   emptyTimeline: 'Noch keine Ereignisse.',
   quotedText: '„{{text}}“',

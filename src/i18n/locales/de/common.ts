@@ -11,6 +11,7 @@ export const common: typeof english = {
   openSettings: 'Einstellungen öffnen',
   retry: 'Erneut versuchen',
   save: 'Speichern',
+  searchPlaceholder: 'Sendung oder MAC',
   humidityUnit: '% rF',
   range: '{{low}} bis {{high}}',
   days: { today: 'Heute', yesterday: 'Gestern' },

@@ -19,7 +19,6 @@ export const exports: typeof english = {
     waiting_one: '1 Datei muss noch kopiert werden.',
     waiting_other: '{{countText}} Dateien müssen noch kopiert werden.',
     choose: 'Ordner wählen',
-    retry: 'Erneut versuchen',
   },
   row: {
     title: 'Ordner für CSV und PDF',

@@ -35,7 +35,6 @@ export const history: typeof english = {
     offlineMessage: 'Diese Seite kommt vom Server. Sie wird geladen, sobald ein Netz da ist.',
     signIn: 'Erneut anmelden',
     signInMessage: 'Ihre Anmeldung ist abgelaufen.',
-    signInAction: 'Anmelden',
     failed: 'Laden fehlgeschlagen',
     notUpdated: 'Nicht aktuell',
     asOf: 'Stand: {{time}}.',

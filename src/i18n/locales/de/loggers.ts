@@ -5,7 +5,6 @@ export const loggers: typeof english = {
     title: 'Geräte',
     receive: 'Annehmen',
     register: 'Logger registrieren',
-    search: 'Sendung oder MAC',
     section: 'Logger',
     emptyTitle: 'Noch keine Logger – tippen Sie auf +, um einen zu registrieren.',
     emptyMessage:

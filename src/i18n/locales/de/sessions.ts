@@ -2,7 +2,6 @@ import type { sessions as english } from '../en/sessions';
 
 export const sessions: typeof english = {
   title: 'Auslesungen',
-  search: 'Sendung oder MAC',
   filterLabel: 'Filter',
   filters: { all: 'Alle', notInLimits: 'Auffällig', notUploaded: 'Upload offen' },
   empty: {
@@ -46,18 +45,9 @@ export const sessions: typeof english = {
       'Das Auslesen wurde zu dieser Zeit begonnen und später fortgesetzt. Falls der Transport danach weiterging, lesen Sie den Logger erneut aus.',
   },
   keptReadings: 'Auf diesem Telefon gespeicherte Messwerte',
-  buildSteps: {
-    transfer: 'Messwerte übertragen',
-    csv: 'CSV speichern',
-    pdf: 'PDF-Bericht erstellen',
-    footnote:
-      'Alle Messwerte sind auf diesem Telefon gesichert. Der Logger wird nicht mehr benötigt.',
-  },
-  actions: {
-    resume: 'Fortsetzen',
-    extractAgain: 'Erneut auslesen',
-    savePartialFiles: 'Teil-CSV und -PDF speichern',
-  },
+  buildFootnote:
+    'Alle Messwerte sind auf diesem Telefon gesichert. Der Logger wird nicht mehr benötigt.',
+  extractAgain: 'Erneut auslesen',
   checkShipment: 'Prüfen Sie die Sendung',
   warning: 'Warnung',
   quantities: { temperature: 'Temperatur', humidity: 'Feuchte' },

@@ -31,8 +31,6 @@ export const settings: typeof english = {
       frozen: 'Tiefkühl',
       roomTemperature: 'Raum',
     },
-    temperature: 'Temperatur',
-    humidity: 'Luftfeuchte',
     low: 'Untergrenze',
     high: 'Obergrenze',
     fields: {

@@ -3,14 +3,6 @@ import type { shell as english } from '../en/shell';
 export const shell: typeof english = {
   menu: 'Menü',
   closeMenu: 'Menü schließen',
-  destinations: {
-    devices: 'Geräte',
-    sessions: 'Auslesungen',
-    uploadQueue: 'Uploads',
-    uploadHistory: 'Upload-Verlauf',
-    auditLog: 'Protokoll',
-    settings: 'Einstellungen',
-  },
   unsentFiles_one: '{{count}} Datei nicht hochgeladen',
   unsentFiles_other: '{{count}} Dateien nicht hochgeladen',
   roles: { operator: 'Bediener', supervisor: 'Teamleitung' },

@@ -1,6 +1,5 @@
 export const audit = {
   title: 'Audit Log',
-  searchPlaceholder: 'Shipment or MAC',
   export: 'Export as CSV',
   emptyTimeline: 'No events yet.',
   quotedText: '“{{text}}”',

@@ -9,6 +9,7 @@ export const common = {
   openSettings: 'Open settings',
   retry: 'Retry',
   save: 'Save',
+  searchPlaceholder: 'Shipment or MAC',
   humidityUnit: '%RH',
   range: '{{low}} to {{high}}',
   days: { today: 'Today', yesterday: 'Yesterday' },

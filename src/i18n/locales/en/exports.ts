@@ -15,7 +15,6 @@ export const exports = {
     waiting_one: '1 file is waiting to be copied.',
     waiting_other: '{{countText}} files are waiting to be copied.',
     choose: 'Choose folder',
-    retry: 'Try again',
   },
   row: {
     title: 'Folder for CSV and PDF',

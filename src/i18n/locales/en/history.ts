@@ -32,7 +32,6 @@ export const history = {
     offlineMessage: 'This page comes from the server. It loads when a network returns.',
     signIn: 'Sign in again',
     signInMessage: 'Your sign-in has expired.',
-    signInAction: 'Sign in',
     failed: 'Could not load',
     notUpdated: 'Not up to date',
     asOf: 'Last updated {{time}}.',

@@ -3,7 +3,6 @@ export const loggers = {
     title: 'Devices',
     receive: 'Receive',
     register: 'Register logger',
-    search: 'Shipment or MAC',
     section: 'Loggers',
     emptyTitle: 'No loggers yet – tap + to register one.',
     emptyMessage: 'Has a shipment arrived? Tap Receive to read its logger without erasing it.',

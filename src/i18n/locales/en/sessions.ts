@@ -1,6 +1,5 @@
 export const sessions = {
   title: 'Sessions',
-  search: 'Shipment or MAC',
   filterLabel: 'Filter',
   filters: { all: 'All', notInLimits: 'Not in limits', notUploaded: 'Not uploaded' },
   empty: {
@@ -43,17 +42,8 @@ export const sessions = {
       'This extraction was started then and resumed later. If the trip went on after that, extract the logger again.',
   },
   keptReadings: 'Readings saved on this phone',
-  buildSteps: {
-    transfer: 'Transfer readings',
-    csv: 'Save CSV',
-    pdf: 'Build PDF report',
-    footnote: 'All readings are safe on this phone. The logger is no longer needed.',
-  },
-  actions: {
-    resume: 'Resume',
-    extractAgain: 'Extract again',
-    savePartialFiles: 'Save partial CSV and PDF',
-  },
+  buildFootnote: 'All readings are safe on this phone. The logger is no longer needed.',
+  extractAgain: 'Extract again',
   checkShipment: 'Check the shipment',
   warning: 'Warning',
   quantities: { temperature: 'Temperature', humidity: 'Humidity' },

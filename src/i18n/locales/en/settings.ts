@@ -29,8 +29,6 @@ export const settings = {
       frozen: 'Frozen',
       roomTemperature: 'Room',
     },
-    temperature: 'Temperature',
-    humidity: 'Humidity',
     low: 'Lower limit',
     high: 'Upper limit',
     fields: {

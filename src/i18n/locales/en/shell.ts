@@ -1,14 +1,6 @@
 export const shell = {
   menu: 'Menu',
   closeMenu: 'Close menu',
-  destinations: {
-    devices: 'Devices',
-    sessions: 'Sessions',
-    uploadQueue: 'Upload Queue',
-    uploadHistory: 'Upload History',
-    auditLog: 'Audit Log',
-    settings: 'Settings',
-  },
   unsentFiles_one: '{{count}} file not uploaded',
   unsentFiles_other: '{{count}} files not uploaded',
   roles: { operator: 'Operator', supervisor: 'Supervisor' },

@@ -4,7 +4,7 @@ import { decodeAdvertisement } from '../kbeacon/advertisements';
 
 const SYSTEM_FRAME = '22 00 64 BC 57 29 1C D6 A6 06 4A';
 
-function decode({ localName = null, uuid, data, manufacturerData }) {
+function decodeCapture({ localName = null, uuid, data, manufacturerData }) {
   return decodeAdvertisement({
     deviceId: 'device',
     rssiDbm: -45,
@@ -16,30 +16,36 @@ function decode({ localName = null, uuid, data, manufacturerData }) {
 
 describe('captures of a K6, from custom-components/ble_monitor issue 835', () => {
   test('the scan response gives the serial and the clamped battery level, but no MAC', () => {
-    const identity = decode({ localName: 'KBPro_214810', uuid: '2080', data: '6D 01 00 00 00 00' });
+    const identity = decodeCapture({
+      localName: 'KBPro_214810',
+      uuid: '2080',
+      data: '6D 01 00 00 00 00',
+    });
     expect(identity).toEqual({ name: 'KBPro_214810', serial: '214810', batteryPercent: 100 });
   });
 
   test('the sensor frame marks a KBeacon without identifying it', () => {
     const data = '21 01 0F 0E 07 19 2A 22 4F FF FC FF EC 03 EB';
-    expect(decode({ uuid: 'feaa', data })).toEqual({});
+    expect(decodeCapture({ uuid: 'feaa', data })).toEqual({});
   });
 });
 
 test('a scan response can carry the last three bytes of the MAC', () => {
-  expect(decode({ uuid: '2080', data: '64 00 01 1C D6 A6' }).macSuffix).toBe('1C:D6:A6');
+  expect(decodeCapture({ uuid: '2080', data: '64 00 01 1C D6 A6' }).macSuffix).toBe('1C:D6:A6');
 });
 
 test('a system frame in service data gives the MAC', () => {
-  expect(decode({ uuid: 'feaa', data: SYSTEM_FRAME }).mac).toBe('BC:57:29:1C:D6:A6');
+  expect(decodeCapture({ uuid: 'feaa', data: SYSTEM_FRAME }).mac).toBe('BC:57:29:1C:D6:A6');
 });
 
 test('a system frame in manufacturer data gives the MAC', () => {
-  expect(decode({ manufacturerData: `53 0A ${SYSTEM_FRAME}` }).mac).toBe('BC:57:29:1C:D6:A6');
+  expect(decodeCapture({ manufacturerData: `53 0A ${SYSTEM_FRAME}` }).mac).toBe(
+    'BC:57:29:1C:D6:A6',
+  );
 });
 
 test('the factory name is matched in either case', () => {
-  expect(decode({ localName: 'KBPRO_633640' }).serial).toBe('633640');
+  expect(decodeCapture({ localName: 'KBPRO_633640' }).serial).toBe('633640');
 });
 
 test.each([
@@ -49,5 +55,5 @@ test.each([
   ['a truncated system frame', { uuid: 'feaa', data: '22 00 64 BC 57' }],
   ['a truncated scan response', { uuid: '2080', data: '64 00 01' }],
 ])('%s is not a KBeacon', (_name, advertisement) => {
-  expect(decode(advertisement)).toBeNull();
+  expect(decodeCapture(advertisement)).toBeNull();
 });

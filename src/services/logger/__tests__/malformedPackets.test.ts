@@ -12,16 +12,17 @@ import { RequestClient } from '../kbeacon/RequestClient';
 
 const PROPERTY_OPTIONS = { seed: 20_260_101, numRuns: 400 };
 
-/** Runs `action` against a device that answers its first write with all of `packets`. */
-async function runAgainstPackets(packets, action, prefix = []) {
+/** Runs `runCommand` against a device that answers its first write with all of `packets`. */
+async function runAgainstPackets(packets, runCommand, prefix = []) {
   const script = [...prefix, ['>', ''], ...packets.map((packet) => ['<', packet])];
   const { link, clock } = await openScriptedLink(script);
-  return clock.runUntilSettled(action(link));
+  return clock.runUntilSettled(runCommand(link));
 }
 
 function runCommand(packets, command) {
-  const action = async (link) => command(await KBeaconLogger.create(new RequestClient(link, 247)));
-  return runAgainstPackets(packets, action, vectors.exchanges.read_common);
+  const runCommand = async (link) =>
+    command(await KBeaconLogger.create(new RequestClient(link, 247)));
+  return runAgainstPackets(packets, runCommand, vectors.exchanges.read_common);
 }
 
 const readPage = (logger) => logger.readRecords(0, 200);

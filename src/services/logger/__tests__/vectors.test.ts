@@ -25,17 +25,17 @@ const PAGE = {
   ],
 };
 
-/** Runs `action` against `script` and fails unless the driver wrote exactly the script's bytes. */
-async function replay(script, action, options = {}) {
+/** Runs `runCommand` against `script` and fails unless the driver wrote exactly the script's bytes. */
+async function replayScript(script, runCommand, options = {}) {
   const { link, clock, transcript } = await openScriptedLink(script, options);
-  const result = await clock.runUntilSettled(action(link));
+  const result = await clock.runUntilSettled(runCommand(link));
   expect(transcript).toEqual(script);
   return result;
 }
 
-function replayWithLogger(script, action) {
-  return replay([...exchanges.read_common, ...script], async (link) =>
-    action(await KBeaconLogger.create(new RequestClient(link, 247))),
+function replayWithLogger(script, runCommand) {
+  return replayScript([...exchanges.read_common, ...script], async (link) =>
+    runCommand(await KBeaconLogger.create(new RequestClient(link, 247))),
   );
 }
 
@@ -48,25 +48,29 @@ describe('authentication', () => {
   });
 
   test('auth_full negotiates MTU 247', async () => {
-    const mtu = await replay(exchanges.auth_full, (link) => authenticate(link, HANDSHAKE_OPTIONS));
+    const mtu = await replayScript(exchanges.auth_full, (link) =>
+      authenticate(link, HANDSHAKE_OPTIONS),
+    );
     expect(mtu).toBe(247);
   });
 
   test('auth_short negotiates MTU 23', async () => {
-    const mtu = await replay(exchanges.auth_short, (link) => authenticate(link, HANDSHAKE_OPTIONS));
+    const mtu = await replayScript(exchanges.auth_short, (link) =>
+      authenticate(link, HANDSHAKE_OPTIONS),
+    );
     expect(mtu).toBe(23);
   });
 
   test('auth_full over a smaller link uses the link MTU', async () => {
-    const action = (link) => authenticate(link, HANDSHAKE_OPTIONS);
-    expect(await replay(exchanges.auth_full, action, { mtu: 185 })).toBe(185);
+    const runCommand = (link) => authenticate(link, HANDSHAKE_OPTIONS);
+    expect(await replayScript(exchanges.auth_full, runCommand, { mtu: 185 })).toBe(185);
   });
 
   test('auth_with_clock appends the time to the first step', async () => {
     const getTimeSec = () => Date.parse('2026-01-01T00:00Z') / 1000;
     const script = [...exchanges.auth_with_clock, ...exchanges.auth_full.slice(1)];
-    const action = (link) => authenticate(link, { ...HANDSHAKE_OPTIONS, getTimeSec });
-    expect(await replay(script, action)).toBe(247);
+    const runCommand = (link) => authenticate(link, { ...HANDSHAKE_OPTIONS, getTimeSec });
+    expect(await replayScript(script, runCommand)).toBe(247);
   });
 });
 
@@ -77,31 +81,32 @@ describe('settings', () => {
 
   test('read_common_fragmented gives the same information', async () => {
     const script = [exchanges.read_common[0], ...exchanges.read_common_fragmented];
-    const logger = await replay(script, (link) =>
+    const logger = await replayScript(script, (link) =>
       KBeaconLogger.create(new RequestClient(link, 247)),
     );
     expect(logger.info).toEqual(LOGGER_INFO);
   });
 
   test('read_sensor gives the interval', async () => {
-    const action = (logger) => logger.readIntervalSec();
-    expect(await replayWithLogger(exchanges.read_sensor, action)).toBe(300);
+    const runCommand = (logger) => logger.readIntervalSec();
+    expect(await replayWithLogger(exchanges.read_sensor, runCommand)).toBe(300);
   });
 
   test('factory_reset is acknowledged', async () => {
-    const action = (logger) => logger.factoryReset();
-    await expect(replayWithLogger(exchanges.factory_reset, action)).resolves.toBeUndefined();
+    const runCommand = (logger) => logger.factoryReset();
+    await expect(replayWithLogger(exchanges.factory_reset, runCommand)).resolves.toBeUndefined();
   });
 
   test('set_interval is followed by a read-back', async () => {
     const script = [...exchanges.set_interval, ...exchanges.read_sensor];
-    const action = (logger) => logger.writeInterval(300);
-    await expect(replayWithLogger(script, action)).resolves.toBeUndefined();
+    const runCommand = (logger) => logger.writeInterval(300);
+    await expect(replayWithLogger(script, runCommand)).resolves.toBeUndefined();
   });
 
   test('set_interval_mtu_23 is sent in fragments of 17 bytes', async () => {
-    const action = (link) => new RequestClient(link, 23).sendJson(createIntervalRequest(300), 1000);
-    expect(await replay(exchanges.set_interval_mtu_23, action)).toHaveLength(0);
+    const runCommand = (link) =>
+      new RequestClient(link, 23).sendJson(createIntervalRequest(300), 1000);
+    expect(await replayScript(exchanges.set_interval_mtu_23, runCommand)).toHaveLength(0);
   });
 
   test('set_interval_rejected fails with its cause', async () => {
@@ -115,9 +120,9 @@ describe('settings', () => {
   });
 
   test('add_system_slot is acknowledged', async () => {
-    const action = (link) =>
+    const runCommand = (link) =>
       new RequestClient(link, 247).sendJson(createSystemSlotRequest(1), 1000);
-    expect(await replay(exchanges.add_system_slot, action)).toHaveLength(0);
+    expect(await replayScript(exchanges.add_system_slot, runCommand)).toHaveLength(0);
   });
 });
 
@@ -155,14 +160,14 @@ describe('records', () => {
 
   test('read_resume starts at index 28,000', async () => {
     const script = [...exchanges.read_resume, exchanges.read_inline[1]];
-    const action = (logger) => logger.readRecords(28_000, 200);
-    expect(await replayWithLogger(script, action)).toEqual(PAGE);
+    const runCommand = (logger) => logger.readRecords(28_000, 200);
+    expect(await replayWithLogger(script, runCommand)).toEqual(PAGE);
   });
 
   test('read_reverse starts at the newest record', async () => {
     const script = [...exchanges.read_reverse, exchanges.read_inline[1]];
     const request = encodeReadRequest(END_MARKER, 200, 'newestFirst');
-    const action = (link) => new RequestClient(link, 247).sendBinary(request, 1000);
-    expect(await replay(script, action)).toHaveLength(1);
+    const runCommand = (link) => new RequestClient(link, 247).sendBinary(request, 1000);
+    expect(await replayScript(script, runCommand)).toHaveLength(1);
   });
 });

@@ -41,11 +41,11 @@ export function ConnectionStep({
 }: ConnectionStepProps): ReactElement {
   const { t } = useTranslation();
   const bluetoothStatus = useBluetoothStatus();
-  const [isAskingPassword, setIsAskingPassword] = useState(false);
+  const [isPasswordSheetOpen, setIsPasswordSheetOpen] = useState(false);
   const savePassword = useSavePassword(logger.mac, onRetry);
 
   function submitPassword(password: string): void {
-    setIsAskingPassword(false);
+    setIsPasswordSheetOpen(false);
     savePassword(password);
   }
 
@@ -55,7 +55,9 @@ export function ConnectionStep({
     }
     if (error.code === 'loggerPasswordWrong') {
       const label = t('loggers.password.open');
-      return <Button icon="key-outline" label={label} onPress={() => setIsAskingPassword(true)} />;
+      return (
+        <Button icon="key-outline" label={label} onPress={() => setIsPasswordSheetOpen(true)} />
+      );
     }
     return <Button icon="refresh" label={t('common.retry')} onPress={onRetry} />;
   }
@@ -80,9 +82,9 @@ export function ConnectionStep({
       {children}
       {error?.code === 'loggerNotFound' && <LoggerNotFoundAdvice />}
       <LoggerPasswordSheet
-        isVisible={isAskingPassword}
+        isVisible={isPasswordSheetOpen}
         onSubmit={submitPassword}
-        onClose={() => setIsAskingPassword(false)}
+        onClose={() => setIsPasswordSheetOpen(false)}
       />
     </Screen>
   );

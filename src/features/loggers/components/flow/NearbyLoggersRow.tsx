@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
 import { IconTile } from '@/src/shared/atoms/IconTile';
-import { BluetoothGate } from '@/src/shared/components/BluetoothGate';
 import { ListGroup } from '@/src/shared/components/ListGroup';
 import { ListRow } from '@/src/shared/components/ListRow';
 import { Sheet } from '@/src/shared/components/Sheet';
 
+import { BluetoothGate } from './BluetoothGate';
 import { NearbyLoggerList } from './NearbyLoggerList';
 
 /** Opens a sheet of nearby loggers, for a label that cannot be read. */

@@ -14,7 +14,7 @@ import { describeLimitStatus, describeWarning } from '@/src/utils/describeTrip';
 import { LIMIT_STATUS_STYLES } from './limitStatusStyles';
 import { Notice } from './Notice';
 
-type TripVerdictFields = Pick<
+type LimitStatusFields = Pick<
   SessionRow,
   | 'limitStatus'
   | 'limits'
@@ -27,7 +27,11 @@ type TripVerdictFields = Pick<
 >;
 
 /** The limit status, which is never shown without its warnings. */
-export function TripVerdict({ session }: { session: TripVerdictFields }): ReactElement | null {
+export function LimitStatusSummary({
+  session,
+}: {
+  session: LimitStatusFields;
+}): ReactElement | null {
   const { t } = useTranslation();
   const formatters = useFormatters();
   const { limitStatus, warnings } = session;

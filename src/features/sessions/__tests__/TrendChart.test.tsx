@@ -6,9 +6,9 @@ import { createScreenServices } from '@/dev/testing/renderApp';
 import { downsampleReadings } from '@/src/domain/downsampling';
 import { LIMIT_PRESETS } from '@/src/domain/limits';
 import { i18n } from '@/src/i18n';
+import { ServicesContext } from '@/src/shared/providers/ServicesContext';
 
 import { TrendChart } from '../components/TrendChart';
-import { ServicesContext } from '../providers/ServicesContext';
 
 const PLOT_WIDTH = 300;
 const OUTLIERS = { 14_000: 12, 42_000: -1 };

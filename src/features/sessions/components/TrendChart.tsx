@@ -2,7 +2,7 @@ import { type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type GestureResponderEvent, useWindowDimensions, View } from 'react-native';
 
-import { getLimitRange, getSeriesRange, type Range } from '@/src/domain/chartAxes';
+import { getLimitRange, getSeriesRange } from '@/src/domain/chartAxes';
 import { createChartScale, findNearestPoint } from '@/src/domain/chartScale';
 import type { ChartPoint, ChartSeries } from '@/src/domain/chartSeries';
 import type { Limits } from '@/src/domain/limits';
@@ -15,6 +15,7 @@ import { RADIUS, SPACING } from '@/src/shared/theme/tokens';
 
 import { TimeAxis, ValueAxis } from './TrendChartAxes';
 import { TrendChartPlot } from './TrendChartPlot';
+import { TrendChartReadout } from './TrendChartReadout';
 
 const PLOT_HEIGHT = 168;
 const MARKER_SIZE = 12;
@@ -58,7 +59,7 @@ function FilledTrendChart({ series, quantity, limits }: TrendChartProps): ReactE
 
   return (
     <View style={styles.chart}>
-      <Readout point={selectedPoint} quantity={quantity} limitRange={scale.limitRange} />
+      <TrendChartReadout point={selectedPoint} quantity={quantity} limits={limits} />
       <View accessible role="img" aria-label={summary} style={styles.axesRow}>
         <ValueAxis scale={scale} />
         <View style={styles.plotColumn}>
@@ -86,16 +87,10 @@ function FilledTrendChart({ series, quantity, limits }: TrendChartProps): ReactE
   );
 }
 
-function useValueFormatter(quantity: Quantity): (value: number) => string {
-  const { formatTemperature, formatHumidity } = useFormatters();
-  return (value) =>
-    quantity === 'temperature' ? formatTemperature(value, 2) : formatHumidity(value, 1);
-}
-
 function useChartSummary({ series, quantity, limits }: TrendChartProps): string {
   const { t } = useTranslation();
-  const { formatDateTime, formatTemperatureRange, formatHumidityRange } = useFormatters();
-  const formatValue = useValueFormatter(quantity);
+  const { formatDateTime, formatReading, formatTemperatureRange, formatHumidityRange } =
+    useFormatters();
   const formatRange = quantity === 'temperature' ? formatTemperatureRange : formatHumidityRange;
   const timeRange = getSeriesRange(series, 'timeSec');
   const valueRange = getSeriesRange(series, 'value');
@@ -105,47 +100,11 @@ function useChartSummary({ series, quantity, limits }: TrendChartProps): string 
     name: t(`report.chart.names.${quantity}`),
     start: formatDateTime(timeRange.min * MS_PER_SECOND),
     end: formatDateTime(timeRange.max * MS_PER_SECOND),
-    min: formatValue(valueRange.min),
-    max: formatValue(valueRange.max),
+    min: formatReading(quantity, valueRange.min),
+    max: formatReading(quantity, valueRange.max),
     limits: formatRange(limitRange.min, limitRange.max),
   });
   return series.length > 1 ? `${summary} ${t('report.chart.hasGaps')}` : summary;
-}
-
-interface ReadoutProps {
-  point: ChartPoint | null;
-  quantity: Quantity;
-  limitRange: Range;
-}
-
-function Readout({ point, quantity, limitRange }: ReadoutProps): ReactElement {
-  const { t } = useTranslation();
-  const styles = useStyles();
-  const { formatShortDate, formatTime, formatZoneName } = useFormatters();
-  const formatValue = useValueFormatter(quantity);
-  if (point === null) {
-    return (
-      <View style={styles.readout}>
-        <AppText variant="caption" color="textMuted">
-          {t('report.chart.hint')}
-        </AppText>
-      </View>
-    );
-  }
-
-  const timeMs = point.timeSec * MS_PER_SECOND;
-  const isOutOfLimits = point.value < limitRange.min || point.value > limitRange.max;
-  const limitText = t(point.value < limitRange.min ? 'report.chart.low' : 'report.chart.high');
-  return (
-    <View style={styles.readout}>
-      <AppText variant="detailStrong" color={isOutOfLimits ? 'alarm' : 'ink'} isTabular>
-        {isOutOfLimits ? `${formatValue(point.value)} · ${limitText}` : formatValue(point.value)}
-      </AppText>
-      <AppText variant="caption" color="textMuted">
-        {`${formatShortDate(timeMs)}, ${formatTime(timeMs)} ${formatZoneName(timeMs)}`}
-      </AppText>
-    </View>
-  );
 }
 
 const useStyles = createStylesHook((colors) => ({
@@ -172,14 +131,5 @@ const useStyles = createStylesHook((colors) => ({
     borderWidth: 2,
     borderColor: colors.surface,
     backgroundColor: colors.ink,
-  },
-  readout: {
-    minHeight: 20,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    alignContent: 'center',
-    justifyContent: 'center',
-    columnGap: SPACING.sm,
   },
 }));

@@ -2,9 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { IconTile } from '@/src/shared/atoms/IconTile';
+import { ListRow } from '@/src/shared/components/ListRow';
 import { usePublicDirectory } from '@/src/shared/hooks/usePublicDirectory';
-
-import { ListRow } from './ListRow';
 
 /** Shows where copies go. On Android, pressing it opens the directory picker. */
 export function PublicDirectoryRow(): ReactElement {

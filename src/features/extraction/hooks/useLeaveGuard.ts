@@ -2,13 +2,11 @@ import { usePreventRemove } from 'expo-router';
 import { useState } from 'react';
 
 export interface LeaveGuard {
-  /** True after a blocked attempt to leave. Show a `ConfirmSheet` while it is. */
+  /** True after a blocked attempt to leave. Show `StopTransferSheet` while it is. */
   isConfirming: boolean;
   /** Repeats the blocked navigation. */
   confirmLeave: () => void;
   cancelLeave: () => void;
-  /** Ends the guard. Call it just before a navigation that needs no confirmation. */
-  allowLeave: () => void;
 }
 
 /** While `isActive`, blocks every way of leaving the screen: header, gesture and back button. */
@@ -24,13 +22,9 @@ export function useLeaveGuard(isActive: boolean): LeaveGuard {
     setBlockedNavigation(null);
   }
 
-  function allowLeave(): void {
+  function confirmLeave(): void {
     setIsLeaving(true);
     disablePrevention();
-  }
-
-  function confirmLeave(): void {
-    allowLeave();
     blockedNavigation?.repeat();
   }
 
@@ -38,6 +32,5 @@ export function useLeaveGuard(isActive: boolean): LeaveGuard {
     isConfirming: blockedNavigation !== null,
     confirmLeave,
     cancelLeave: () => setBlockedNavigation(null),
-    allowLeave,
   };
 }
