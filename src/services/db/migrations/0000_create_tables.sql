@@ -24,6 +24,7 @@ CREATE INDEX `audit_events_logger_id` ON `audit_events` (`logger_id`);--> statem
 CREATE INDEX `audit_events_session_id` ON `audit_events` (`session_id`);--> statement-breakpoint
 CREATE INDEX `audit_events_type` ON `audit_events` (`type`);--> statement-breakpoint
 CREATE INDEX `audit_events_user_email` ON `audit_events` (`user_email`);--> statement-breakpoint
+CREATE INDEX `audit_events_user_email_type` ON `audit_events` (`user_email`,`type`);--> statement-breakpoint
 CREATE TABLE `export_files` (
 	`id` text PRIMARY KEY NOT NULL,
 	`session_id` text NOT NULL,
@@ -48,6 +49,7 @@ CREATE TABLE `export_files` (
 --> statement-breakpoint
 CREATE UNIQUE INDEX `export_files_session_kind` ON `export_files` (`session_id`,`kind`);--> statement-breakpoint
 CREATE INDEX `export_files_upload_state` ON `export_files` (`upload_state`,`created_at`);--> statement-breakpoint
+CREATE INDEX `export_files_upload_order` ON `export_files` (`attempts`,`created_at`,`kind`) WHERE upload_state NOT IN ('Uploading', 'Uploaded');--> statement-breakpoint
 CREATE INDEX `export_files_copied_at` ON `export_files` (`copied_at`);--> statement-breakpoint
 CREATE TABLE `installations` (
 	`position` integer PRIMARY KEY NOT NULL,
@@ -150,12 +152,12 @@ CREATE TABLE `sessions` (
 	FOREIGN KEY (`logger_id`) REFERENCES `loggers`(`id`) ON UPDATE no action ON DELETE no action
 );
 --> statement-breakpoint
-CREATE INDEX `sessions_started_at` ON `sessions` (`started_at`);--> statement-breakpoint
+CREATE INDEX `sessions_started_at` ON `sessions` (`started_at`,`shipment_id`,`mac`);--> statement-breakpoint
 CREATE INDEX `sessions_logger_id` ON `sessions` (`logger_id`,`started_at`);--> statement-breakpoint
 CREATE INDEX `sessions_mac` ON `sessions` (`mac`);--> statement-breakpoint
 CREATE INDEX `sessions_state` ON `sessions` (`state`);--> statement-breakpoint
 CREATE INDEX `sessions_not_in_limits` ON `sessions` (`started_at`) WHERE limit_status <> 'withinLimits';--> statement-breakpoint
-CREATE INDEX `sessions_unsynced` ON `sessions` (`started_at`) WHERE synced_revision < revision;--> statement-breakpoint
+CREATE INDEX `sessions_unsynced` ON `sessions` (`started_at`) WHERE synced_revision < revision AND state NOT IN ('Connecting', 'Transferring');--> statement-breakpoint
 CREATE TABLE `sync_refusals` (
 	`record_id` text PRIMARY KEY NOT NULL,
 	`message` text NOT NULL

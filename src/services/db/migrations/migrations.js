@@ -9,4 +9,4 @@ import m0001 from './0001_protect_audit_events.sql';
 m0001
     }
   }
-  // 2f737894a424eace334db6c1345f2a3d
+  // 213fdac4d50327535bda916c807cdf7b
