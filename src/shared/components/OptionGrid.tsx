@@ -10,6 +10,8 @@ import type { RadioGroupProps } from './option';
 
 /** From this font scale on, the grid has half as many columns. */
 const LARGE_FONT_SCALE = 1.3;
+/** Above this, a word of 8 letters no longer fits half of a 320 dp screen. */
+const MAX_FONT_SCALE = 1.8;
 
 interface OptionGridProps<Value> extends RadioGroupProps<Value> {
   columnCount?: number;
@@ -39,7 +41,12 @@ export function OptionGrid<Value extends string | number>({
               onPress={() => onChange(option.value)}
               style={[styles.option, isSelected && styles.selected]}
             >
-              <AppText variant="bodyStrong" color={isSelected ? 'onInk' : 'ink'} align="center">
+              <AppText
+                variant="bodyStrong"
+                color={isSelected ? 'onInk' : 'ink'}
+                align="center"
+                maxFontSizeMultiplier={MAX_FONT_SCALE}
+              >
                 {option.label}
               </AppText>
               {option.description !== undefined && (
@@ -47,6 +54,7 @@ export function OptionGrid<Value extends string | number>({
                   variant="caption"
                   color={isSelected ? 'onInk' : 'textMuted'}
                   align="center"
+                  maxFontSizeMultiplier={MAX_FONT_SCALE}
                 >
                   {option.description}
                 </AppText>

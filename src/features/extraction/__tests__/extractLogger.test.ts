@@ -13,8 +13,8 @@ import {
 import { joinExtraction } from '../services/extractionRuns';
 
 test('acceptance check 5: 56,000 records give a CSV of 56,001 lines', async () => {
-  const { services, extract, expectedCsv } = await createExtractionFixture(56_000);
-  const session = await extract();
+  const { services, runExtraction, expectedCsv } = await createExtractionFixture(56_000);
+  const session = await runExtraction();
   const csv = await readCsv(services, session);
 
   expect(session).toMatchObject({ state: 'Complete', receivedCount: 56_000 });
@@ -23,46 +23,46 @@ test('acceptance check 5: 56,000 records give a CSV of 56,001 lines', async () =
 });
 
 test('acceptance check 11: no session is created while Bluetooth is off', async () => {
-  const { services, extract } = await createExtractionFixture(10);
+  const { services, runExtraction } = await createExtractionFixture(10);
   services.bluetooth.setStatus('poweredOff');
-  await expect(extract()).rejects.toMatchObject({ code: 'bluetoothUnavailable' });
+  await expect(runExtraction()).rejects.toMatchObject({ code: 'bluetoothUnavailable' });
   expect(listSessionRows(services)).toEqual([]);
 });
 
 test.each([0, 1, 199, 200, 201, 399, 400])('%s records are extracted exactly', async (count) => {
-  const { services, extract, expectedCsv } = await createExtractionFixture(count);
-  expect(await readCsv(services, await extract())).toBe(expectedCsv);
+  const { services, runExtraction, expectedCsv } = await createExtractionFixture(count);
+  expect(await readCsv(services, await runExtraction())).toBe(expectedCsv);
 });
 
 test('a logger with 60,000 records is not truncated', async () => {
-  const { extract } = await createExtractionFixture(60_000);
-  expect(await extract()).toMatchObject({ expectedCount: 60_000, receivedCount: 60_000 });
+  const { runExtraction } = await createExtractionFixture(60_000);
+  expect(await runExtraction()).toMatchObject({ expectedCount: 60_000, receivedCount: 60_000 });
 });
 
 test('a count above 1,000,000 is refused', async () => {
-  const { device, extract } = await createExtractionFixture(0);
+  const { device, runExtraction } = await createExtractionFixture(0);
   device.memory.records.length = 1_000_001;
-  await expect(extract()).rejects.toMatchObject({ code: 'loggerRecordCountInvalid' });
+  await expect(runExtraction()).rejects.toMatchObject({ code: 'loggerRecordCountInvalid' });
 });
 
 test('the session takes the interval, the details and the clock from the logger', async () => {
-  const { device, extract } = await createExtractionFixture(3, { batteryPercent: 64 });
+  const { device, runExtraction } = await createExtractionFixture(3, { batteryPercent: 64 });
   Object.assign(device.memory, { intervalSec: 600, clockOffsetSec: 480 });
-  const session = await extract();
+  const session = await runExtraction();
   expect(session).toMatchObject({ intervalSec: 600, firmware: 'V6.74', batteryPercent: 64 });
   expect(session.loggerClockSec - session.phoneClockSec).toBe(480);
 });
 
 test('an extraction only reads, and then disconnects', async () => {
-  const { device, extract } = await createExtractionFixture(3);
-  await extract();
+  const { device, runExtraction } = await createExtractionFixture(3);
+  await runExtraction();
   expect(new Set(device.commandLog)).toEqual(new Set(['readSettings', 'readCount', 'readRecords']));
   expect(device.isConnected).toBe(false);
 });
 
 test('an extraction is audited and marks the logger Extracted', async () => {
-  const { services, row, extract } = await createExtractionFixture(3);
-  await extract();
+  const { services, row, runExtraction } = await createExtractionFixture(3);
+  await runExtraction();
   expect(listExtractEvents(services)).toEqual([
     { outcome: 'started', isResume: false },
     { outcome: 'success', expectedCount: 3, receivedCount: 3 },
@@ -71,15 +71,17 @@ test('an extraction is audited and marks the logger Extracted', async () => {
 });
 
 test('records that the logger writes during the transfer are left out', async () => {
-  const { services, device, extract, expectedCsv } = await createExtractionFixture(500);
-  const session = await extract({ onProgress: runOnceAtCount(200, () => device.recordTrip(5)) });
+  const { services, device, runExtraction, expectedCsv } = await createExtractionFixture(500);
+  const session = await runExtraction({
+    onProgress: runOnceAtCount(200, () => device.recordTrip(5)),
+  });
   expect(await readCsv(services, session)).toBe(expectedCsv);
 });
 
 test('progress passes through each phase in order', async () => {
-  const { extract } = await createExtractionFixture(500);
+  const { runExtraction } = await createExtractionFixture(500);
   const phases = new Set();
-  await extract({ onProgress: ({ phase }) => phases.add(phase) });
+  await runExtraction({ onProgress: ({ phase }) => phases.add(phase) });
   expect([...phases]).toEqual([
     'searching',
     'connecting',
@@ -90,9 +92,11 @@ test('progress passes through each phase in order', async () => {
 });
 
 test('the time left at the half-way point matches the time that the rest takes', async () => {
-  const { clock, extract } = await createExtractionFixture(6000, { connectionIntervalMs: 30 });
+  const { clock, runExtraction } = await createExtractionFixture(6000, {
+    connectionIntervalMs: 30,
+  });
   const samples = [];
-  await extract({
+  await runExtraction({
     onProgress: (progress) => samples.push({ ...progress, timeMs: clock.getTimeMs() }),
   });
   const middle = samples.find(({ receivedCount }) => receivedCount >= 3000);
@@ -107,45 +111,45 @@ describe('disk writes', () => {
   }
 
   test('the next page does not wait for a slow disk', async () => {
-    const { services, extract, expectedCsv } = await createExtractionFixture(1000);
+    const { services, runExtraction, expectedCsv } = await createExtractionFixture(1000);
     delayWrites(services, 5000);
     let storedCount = null;
     const readStoredCount = () => (storedCount = listSessionRows(services)[0].receivedCount);
-    const session = await extract({ onProgress: runOnceAtCount(1000, readStoredCount) });
+    const session = await runExtraction({ onProgress: runOnceAtCount(1000, readStoredCount) });
     expect(storedCount).toBe(0);
     expect(await readCsv(services, session)).toBe(expectedCsv);
   });
 
   test('Cancel during a write leaves no chunk file', async () => {
-    const { services, clock, extract } = await createExtractionFixture(1000);
+    const { services, clock, runExtraction } = await createExtractionFixture(1000);
     delayWrites(services, 500);
     const controller = new AbortController();
     const onProgress = runOnceAtCount(399, () => controller.abort());
-    await expect(extract({ signal: controller.signal, onProgress })).rejects.toThrow();
+    await expect(runExtraction({ signal: controller.signal, onProgress })).rejects.toThrow();
     await clock.advance(5000);
     expect(services.files.contents.size).toBe(0);
   });
 
   test('a full disk fails the transfer, and Resume completes it once there is space', async () => {
-    const { services, extract, expectedCsv } = await createExtractionFixture(1000);
+    const { services, runExtraction, expectedCsv } = await createExtractionFixture(1000);
     const onProgress = runOnceAtCount(500, () => (services.files.capacityBytes = 0));
-    await expect(extract({ onProgress })).rejects.toMatchObject({ code: 'storageFull' });
+    await expect(runExtraction({ onProgress })).rejects.toMatchObject({ code: 'storageFull' });
     expect(listSessionRows(services)).toMatchObject([{ state: 'Failed', receivedCount: 399 }]);
     services.files.capacityBytes = 1e9;
-    expect(await readCsv(services, await extract())).toBe(expectedCsv);
+    expect(await readCsv(services, await runExtraction())).toBe(expectedCsv);
   });
 
   test('after a full disk during Building, Retry needs neither the logger nor Bluetooth', async () => {
-    const { services, extract, expectedCsv } = await createExtractionFixture(1000);
+    const { services, runExtraction, expectedCsv } = await createExtractionFixture(1000);
     function fillDiskBeforeCsv({ phase }) {
       services.files.capacityBytes = phase === 'savingCsv' ? 0 : 1e9;
     }
-    await expect(extract({ onProgress: fillDiskBeforeCsv })).rejects.toMatchObject({
+    await expect(runExtraction({ onProgress: fillDiskBeforeCsv })).rejects.toMatchObject({
       code: 'storageFull',
     });
     services.files.capacityBytes = 1e9;
     services.bluetooth.setStatus('poweredOff');
-    expect(await readCsv(services, await extract())).toBe(expectedCsv);
+    expect(await readCsv(services, await runExtraction())).toBe(expectedCsv);
   });
 });
 
@@ -154,7 +158,9 @@ describe('an abort', () => {
     const fixture = await createExtractionFixture(1000);
     const controller = new AbortController();
     const onProgress = runOnceAtCount(receivedCount, () => controller.abort(reason));
-    await expect(fixture.extract({ signal: controller.signal, onProgress })).rejects.toMatchObject({
+    await expect(
+      fixture.runExtraction({ signal: controller.signal, onProgress }),
+    ).rejects.toMatchObject({
       code: 'operationCancelled',
     });
     return fixture;
@@ -177,12 +183,12 @@ describe('an abort', () => {
   });
 
   test('acts at once while the logger is silent', async () => {
-    const { clock, device, extract } = await createExtractionFixture(1000);
+    const { clock, device, runExtraction } = await createExtractionFixture(1000);
     device.faults.silentAtFraction = 0.5;
     const controller = new AbortController();
     clock.setTimer(() => controller.abort(), 5000);
     const startMs = clock.getTimeMs();
-    await expect(extract({ signal: controller.signal })).rejects.toThrow();
+    await expect(runExtraction({ signal: controller.signal })).rejects.toThrow();
     expect([clock.getTimeMs() - startMs, device.isConnected]).toEqual([5000, false]);
   });
 });

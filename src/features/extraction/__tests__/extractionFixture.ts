@@ -15,20 +15,23 @@ export async function createExtractionFixture(readingCount, setup = {}) {
   const services = await createNodeServices(clock);
   const { device, row } = await addDeployedLogger(services, { readingCount, ...setup });
 
-  function extract({ signal = new AbortController().signal, onProgress } = {}, phone = services) {
+  function runExtraction(
+    { signal = new AbortController().signal, onProgress } = {},
+    phone = services,
+  ) {
     return phone.clock.runUntilSettled(extractLogger(phone, row.id, { signal, onProgress }));
   }
 
   /** Runs an extraction that loses the logger half way, then brings the logger back. */
   async function extractUntilFailure() {
     Object.assign(device.faults, { disconnectAtFraction: 0.5, outageMs: LONG_OUTAGE_MS });
-    await expect(extract()).rejects.toMatchObject({ code: 'loggerNotFound' });
+    await expect(runExtraction()).rejects.toMatchObject({ code: 'loggerNotFound' });
     await clock.advance(LONG_OUTAGE_MS);
     return listSessionRows(services).at(-1);
   }
 
   const expectedCsv = formatExpectedCsv(row.id, device.memory.records);
-  return { clock, services, device, row, extract, extractUntilFailure, expectedCsv };
+  return { clock, services, device, row, runExtraction, extractUntilFailure, expectedCsv };
 }
 
 export function formatExpectedCsv(loggerId, rawRecords) {

@@ -17,10 +17,10 @@ import {
 const SETUP_PACKET_COUNT = 5;
 
 test('acceptance check 6: a 10 s outage resumes at the last seq without duplicates', async () => {
-  const { services, device, extract, expectedCsv } = await createExtractionFixture(2000);
+  const { services, device, runExtraction, expectedCsv } = await createExtractionFixture(2000);
   Object.assign(device.faults, { disconnectAtFraction: 0.5, outageMs: 10_000 });
   const phases = [];
-  const session = await extract({ onProgress: ({ phase }) => phases.push(phase) });
+  const session = await runExtraction({ onProgress: ({ phase }) => phases.push(phase) });
 
   expect(await readCsv(services, session)).toBe(expectedCsv);
   expect(phases).toContain('reconnecting');
@@ -45,9 +45,12 @@ test.each([
   ['a packet is truncated', {}, { truncatedPacketIndexes: [SETUP_PACKET_COUNT] }],
   ['the logger sends only 7 records a page', { maxPageRecordCount: 7 }, {}],
 ])('the CSV is unchanged when %s', async (_name, setup, faults) => {
-  const { services, device, extract, expectedCsv } = await createExtractionFixture(3000, setup);
+  const { services, device, runExtraction, expectedCsv } = await createExtractionFixture(
+    3000,
+    setup,
+  );
   Object.assign(device.faults, faults);
-  expect(await readCsv(services, await extract())).toBe(expectedCsv);
+  expect(await readCsv(services, await runExtraction())).toBe(expectedCsv);
 });
 
 test.each([
@@ -55,43 +58,43 @@ test.each([
   ['the last fragment', 2],
 ])('the CSV is unchanged when %s is lost', async (_name, distanceFromEnd) => {
   const baseline = await createExtractionFixture(500);
-  await baseline.extract();
-  const { services, device, extract, expectedCsv } = await createExtractionFixture(500);
+  await baseline.runExtraction();
+  const { services, device, runExtraction, expectedCsv } = await createExtractionFixture(500);
   device.faults.droppedPacketIndexes = [baseline.device.sentPacketCount - distanceFromEnd];
-  expect(await readCsv(services, await extract())).toBe(expectedCsv);
+  expect(await readCsv(services, await runExtraction())).toBe(expectedCsv);
 });
 
 test.each(['disconnect', 'dropped-packets', 'reordered-packets', 'small-mtu'])(
   'a transfer survives the preset %s',
   async (presetName) => {
-    const { services, device, extract, expectedCsv } = await createExtractionFixture(700);
+    const { services, device, runExtraction, expectedCsv } = await createExtractionFixture(700);
     applyFaultPreset(device, presetName);
-    expect(await readCsv(services, await extract())).toBe(expectedCsv);
+    expect(await readCsv(services, await runExtraction())).toBe(expectedCsv);
   },
 );
 
 test('an excursion across a chunk boundary and a reconnect counts once', async () => {
-  const { device, extract } = await createExtractionFixture(600);
+  const { device, runExtraction } = await createExtractionFixture(600);
   device.memory.records.slice(190, 210).forEach((record) => (record[1] = 12 * 256));
   device.faults.disconnectAtFraction = 0.5;
-  const session = await extract();
+  const session = await runExtraction();
   expect(device.connectionCount).toBe(2);
   expect([session.longestExcursions.length, session.stats.outOfRangeCount]).toEqual([1, 20]);
 });
 
 test('a logger that stops answering is given up after 10 s, and the session fails', async () => {
-  const { services, clock, device, extract } = await createExtractionFixture(1000);
+  const { services, clock, device, runExtraction } = await createExtractionFixture(1000);
   applyFaultPreset(device, 'response-timeout');
   const updates = [];
   const onProgress = ({ phase }) => updates.push({ phase, timeMs: clock.getTimeMs() });
-  await expect(extract({ onProgress })).rejects.toMatchObject({ code: 'loggerTimeout' });
+  await expect(runExtraction({ onProgress })).rejects.toMatchObject({ code: 'loggerTimeout' });
   const reconnectIndex = updates.findIndex(({ phase }) => phase === 'reconnecting');
   expect(updates[reconnectIndex].timeMs - updates[reconnectIndex - 1].timeMs).toBe(10_000);
   expect(listSessionRows(services)).toMatchObject([{ state: 'Failed', receivedCount: 399 }]);
 });
 
 test('a page is requested again 3 times, and then the session fails', async () => {
-  const { services, device, extract } = await createExtractionFixture(1000);
+  const { services, device, runExtraction } = await createExtractionFixture(1000);
   function corruptPages() {
     Object.assign(device.options, {
       windowFragmentCount: 8,
@@ -100,7 +103,9 @@ test('a page is requested again 3 times, and then the session fails', async () =
     });
     device.faults.reorderEveryNthPacket = 2;
   }
-  await expect(extract({ onProgress: runOnceAtCount(200, corruptPages) })).rejects.toMatchObject({
+  await expect(
+    runExtraction({ onProgress: runOnceAtCount(200, corruptPages) }),
+  ).rejects.toMatchObject({
     code: 'loggerMalformedReply',
   });
   expect(countPageReads(device)).toBe(1 + 4);
@@ -111,15 +116,15 @@ test('a page is requested again 3 times, and then the session fails', async () =
 });
 
 test('halving the page gets through a link that loses a packet in every full page', async () => {
-  const { services, device, extract, expectedCsv } = await createExtractionFixture(600, {
+  const { services, device, runExtraction, expectedCsv } = await createExtractionFixture(600, {
     mtu: 23,
   });
   device.faults.dropEveryNthPacket = 60;
-  expect(await readCsv(services, await extract())).toBe(expectedCsv);
+  expect(await readCsv(services, await runExtraction())).toBe(expectedCsv);
 });
 
 test('each stored page resets the limits, so a link may drop after every page', async () => {
-  const { services, device, extract, expectedCsv } = await createExtractionFixture(2000);
+  const { services, device, runExtraction, expectedCsv } = await createExtractionFixture(2000);
   let lastCount = 0;
   function dropLinkAfterPage({ receivedCount }) {
     if (receivedCount > lastCount) {
@@ -127,25 +132,29 @@ test('each stored page resets the limits, so a link may drop after every page', 
       device.dropLink(3000);
     }
   }
-  expect(await readCsv(services, await extract({ onProgress: dropLinkAfterPage }))).toBe(
+  expect(await readCsv(services, await runExtraction({ onProgress: dropLinkAfterPage }))).toBe(
     expectedCsv,
   );
   expect(device.connectionCount).toBeGreaterThan(10);
 });
 
 test('two minutes without a page fail the session, although packets still arrive', async () => {
-  const { extract } = await createExtractionFixture(1000, { mtu: 23, connectionIntervalMs: 700 });
-  await expect(extract()).rejects.toMatchObject({ code: 'transferStalled' });
+  const { runExtraction } = await createExtractionFixture(1000, {
+    mtu: 23,
+    connectionIntervalMs: 700,
+  });
+  await expect(runExtraction()).rejects.toMatchObject({ code: 'transferStalled' });
 });
 
 test('a link that is lost in the background is restored on return, however long it took', async () => {
-  const { services, clock, device, extract, expectedCsv } = await createExtractionFixture(1000);
+  const { services, clock, device, runExtraction, expectedCsv } =
+    await createExtractionFixture(1000);
   function suspendApp() {
     services.lifecycle.setInForeground(false);
     device.dropLink(LONG_OUTAGE_MS);
     clock.setTimer(() => services.lifecycle.setInForeground(true), LONG_OUTAGE_MS);
   }
-  const session = await extract({ onProgress: runOnceAtCount(399, suspendApp) });
+  const session = await runExtraction({ onProgress: runOnceAtCount(399, suspendApp) });
   expect(await readCsv(services, session)).toBe(expectedCsv);
 });
 
@@ -177,18 +186,18 @@ test('random link faults end in the identical CSV, at once or after Resume', asy
     setups,
     faultSets,
     async (count, setup, faults) => {
-      const { services, clock, device, extract, expectedCsv } = await createExtractionFixture(
+      const { services, clock, device, runExtraction, expectedCsv } = await createExtractionFixture(
         count,
         setup,
       );
       Object.assign(device.faults, faults);
-      const session = await extract().catch(async () => {
+      const session = await runExtraction().catch(async () => {
         const failedSession = listSessionRows(services).at(-1);
         expect(failedSession.state).toBe('Failed');
         outcomes.add(failedSession.receivedCount > 0 ? 'resumed' : 'restarted');
         device.clearFaults();
         await clock.advance(LONG_OUTAGE_MS);
-        return extract();
+        return runExtraction();
       });
       expect(await readCsv(services, session)).toBe(expectedCsv);
     },

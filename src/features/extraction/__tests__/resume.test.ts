@@ -24,11 +24,11 @@ function listCsvValues(csv) {
 }
 
 test('Resume continues the same session from its last record', async () => {
-  const { services, device, extract, extractUntilFailure, expectedCsv } =
+  const { services, device, runExtraction, extractUntilFailure, expectedCsv } =
     await createExtractionFixture(1000);
   const failedSession = await extractUntilFailure();
   device.commandLog.length = 0;
-  const session = await extract();
+  const session = await runExtraction();
 
   expect([failedSession.receivedCount, session.id]).toEqual([399, failedSession.id]);
   expect(countPageReads(device)).toBe(4);
@@ -36,16 +36,20 @@ test('Resume continues the same session from its last record', async () => {
 });
 
 test('a resumed session keeps the count and both clocks from its start', async () => {
-  const { device, extract, extractUntilFailure } = await createExtractionFixture(1000);
+  const { device, runExtraction, extractUntilFailure } = await createExtractionFixture(1000);
   const { loggerClockSec, phoneClockSec } = await extractUntilFailure();
   device.recordTrip(2);
-  expect(await extract()).toMatchObject({ receivedCount: 1000, loggerClockSec, phoneClockSec });
+  expect(await runExtraction()).toMatchObject({
+    receivedCount: 1000,
+    loggerClockSec,
+    phoneClockSec,
+  });
 });
 
 test('the failure and the Resume are audited', async () => {
-  const { services, extract, extractUntilFailure } = await createExtractionFixture(1000);
+  const { services, runExtraction, extractUntilFailure } = await createExtractionFixture(1000);
   await extractUntilFailure();
-  await extract();
+  await runExtraction();
   expect(listExtractEvents(services)).toMatchObject([
     { outcome: 'started', isResume: false },
     { outcome: 'failure', errorCode: 'loggerNotFound', receivedCount: 399 },
@@ -55,11 +59,11 @@ test('the failure and the Resume are audited', async () => {
 });
 
 test('Resume after partial files completes under a new session id', async () => {
-  const { services, clock, extract, extractUntilFailure, expectedCsv } =
+  const { services, clock, runExtraction, extractUntilFailure, expectedCsv } =
     await createExtractionFixture(1000);
   const failedSession = await extractUntilFailure();
   await clock.runUntilSettled(buildPartialFiles(services, failedSession.id));
-  expect(await readCsv(services, await extract())).toBe(expectedCsv);
+  expect(await readCsv(services, await runExtraction())).toBe(expectedCsv);
   expect(listSessionRows(services).map(({ state }) => state)).toEqual(['Failed', 'Complete']);
 });
 
@@ -73,20 +77,24 @@ describe('a memory that changes', () => {
     const fixture = await createExtractionFixture(1000, { capacity: 1000, fullMemory });
     await fixture.extractUntilFailure();
     fixture.device.recordTrip(newCount);
-    expect(await readCsv(fixture.services, await fixture.extract())).toBe(fixture.expectedCsv);
+    expect(await readCsv(fixture.services, await fixture.runExtraction())).toBe(
+      fixture.expectedCsv,
+    );
   });
 
   test('Resume gives no duplicates when the logger sends readings 379 to 398 again', async () => {
-    const { services, device, extract, extractUntilFailure, expectedCsv } =
+    const { services, device, runExtraction, extractUntilFailure, expectedCsv } =
       await createExtractionFixture(1000);
     await extractUntilFailure();
     device.memory.firstIndex = 20;
-    expect(await readCsv(services, await extract())).toBe(expectedCsv);
+    expect(await readCsv(services, await runExtraction())).toBe(expectedCsv);
   });
 
   test('a log that ends early fails its session, which keeps every record that was there', async () => {
-    const { services, device, extract } = await createExtractionFixture(1000);
-    await extract({ onProgress: runOnceAtCount(399, () => device.memory.records.splice(950)) });
+    const { services, device, runExtraction } = await createExtractionFixture(1000);
+    await runExtraction({
+      onProgress: runOnceAtCount(399, () => device.memory.records.splice(950)),
+    });
     expect(listSessionRows(services)).toMatchObject([
       { state: 'Failed', error: 'loggerMemoryChanged', receivedCount: 950 },
       { state: 'Complete', receivedCount: 950 },
@@ -95,20 +103,27 @@ describe('a memory that changes', () => {
 
   test('a wrap during the transfer loses no record', async () => {
     const setup = { capacity: 1000, wrapRecordCount: 64 };
-    const { services, device, extract, expectedCsv } = await createExtractionFixture(1000, setup);
-    const session = await extract({ onProgress: runOnceAtCount(399, () => device.recordTrip(1)) });
+    const { services, device, runExtraction, expectedCsv } = await createExtractionFixture(
+      1000,
+      setup,
+    );
+    const session = await runExtraction({
+      onProgress: runOnceAtCount(399, () => device.recordTrip(1)),
+    });
     expect(await readCsv(services, session)).toBe(expectedCsv);
   });
 
   test('a full logger whose clock restarted is extracted while it keeps recording', async () => {
-    const { services, clock, device, row, extract } = await createExtractionFixture(1000, {
+    const { services, clock, device, row, runExtraction } = await createExtractionFixture(1000, {
       capacity: 1000,
     });
     device.replaceBattery();
     device.recordTrip(700);
     await clock.advance(700 * 300_000);
     const expectedValues = listCsvValues(formatExpectedCsv(row.id, device.memory.records));
-    const session = await extract({ onProgress: runOnceAtCount(399, () => device.recordTrip(1)) });
+    const session = await runExtraction({
+      onProgress: runOnceAtCount(399, () => device.recordTrip(1)),
+    });
 
     expect(listCsvValues(await readCsv(services, session))).toEqual(expectedValues);
   });
@@ -119,13 +134,11 @@ describe('a memory that changes', () => {
   ])(
     'if the last record was %s, the old session stays Failed and a new one starts',
     async (_name, changeMemory) => {
-      const { services, device, row, extract, extractUntilFailure } = await createExtractionFixture(
-        1000,
-        { capacity: 1000 },
-      );
+      const { services, device, row, runExtraction, extractUntilFailure } =
+        await createExtractionFixture(1000, { capacity: 1000 });
       await extractUntilFailure();
       changeMemory(device);
-      const session = await extract();
+      const session = await runExtraction();
 
       expect(listSessionRows(services)).toMatchObject([
         { state: 'Failed', error: 'loggerMemoryChanged', receivedCount: 399 },
@@ -140,18 +153,18 @@ describe('a memory that changes', () => {
 
 describe('a corrupt chunk', () => {
   test.each([0, 200])('at seq %s is downloaded again on Resume', async (startSeq) => {
-    const { services, extract, extractUntilFailure, expectedCsv } =
+    const { services, runExtraction, extractUntilFailure, expectedCsv } =
       await createExtractionFixture(1000);
     corruptChunk(services, await extractUntilFailure(), startSeq);
-    expect(await readCsv(services, await extract())).toBe(expectedCsv);
+    expect(await readCsv(services, await runExtraction())).toBe(expectedCsv);
   });
 
   test('that the export notices is downloaded again without a tap', async () => {
-    const { services, extract, expectedCsv } = await createExtractionFixture(1000);
+    const { services, runExtraction, expectedCsv } = await createExtractionFixture(1000);
     const onProgress = runOnceAtCount(1000, () =>
       corruptChunk(services, listSessionRows(services)[0], 200),
     );
-    expect(await readCsv(services, await extract({ onProgress }))).toBe(expectedCsv);
+    expect(await readCsv(services, await runExtraction({ onProgress }))).toBe(expectedCsv);
   });
 });
 
@@ -161,7 +174,7 @@ describe('after the app was killed', () => {
     const fixture = await createExtractionFixture(1000);
     const { services, clock, device } = fixture;
     let storedData = null;
-    await fixture.extract({
+    await fixture.runExtraction({
       onProgress(progress) {
         if (storedData === null && isKillPoint(progress)) {
           const files = new FakeFileStore(new Map(services.files.contents));
@@ -176,13 +189,13 @@ describe('after the app was killed', () => {
   }
 
   test('a transfer is marked Failed, and Resume completes it', async () => {
-    const { phone, extract, expectedCsv } = await killDuringExtraction(
+    const { phone, runExtraction, expectedCsv } = await killDuringExtraction(
       ({ receivedCount }) => receivedCount > 500,
     );
     expect(listSessionRows(phone)).toMatchObject([
       { state: 'Failed', error: 'transferInterrupted', receivedCount: 399 },
     ]);
-    expect(await readCsv(phone, await extract({}, phone))).toBe(expectedCsv);
+    expect(await readCsv(phone, await runExtraction({}, phone))).toBe(expectedCsv);
   });
 
   test('the files of a session in Building are built from the stored readings', async () => {
@@ -194,8 +207,8 @@ describe('after the app was killed', () => {
 });
 
 test('a second recovery in the same run leaves a live transfer alone', async () => {
-  const { services, extract } = await createExtractionFixture(1000);
+  const { services, runExtraction } = await createExtractionFixture(1000);
   await recoverInterruptedWork(services);
-  await extract({ onProgress: runOnceAtCount(399, () => recoverInterruptedWork(services)) });
+  await runExtraction({ onProgress: runOnceAtCount(399, () => recoverInterruptedWork(services)) });
   expect(listExtractEvents(services).map(({ outcome }) => outcome)).toEqual(['started', 'success']);
 });

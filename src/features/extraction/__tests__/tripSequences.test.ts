@@ -25,9 +25,9 @@ const REQUEST = {
 
 describe('after the phone’s clock was set back', () => {
   test('the latest failed transfer is offered for Resume', async () => {
-    const { services, clock, row, extract, extractUntilFailure } =
+    const { services, clock, row, runExtraction, extractUntilFailure } =
       await createExtractionFixture(1000);
-    await extract();
+    await runExtraction();
     clock.setTimeMs(clock.getTimeMs() - MS_PER_DAY);
     const failedSession = await extractUntilFailure();
 
@@ -35,11 +35,11 @@ describe('after the phone’s clock was set back', () => {
   });
 
   test('a transfer that a later session has completed is not resumed again', async () => {
-    const { services, clock, row, extract, extractUntilFailure } =
+    const { services, clock, row, runExtraction, extractUntilFailure } =
       await createExtractionFixture(1000);
     await buildPartialFiles(services, (await extractUntilFailure()).id);
     clock.setTimeMs(clock.getTimeMs() - MS_PER_DAY);
-    await extract();
+    await runExtraction();
 
     expect(findResumableSession(services, row.id)).toBeNull();
   });
@@ -50,53 +50,54 @@ describe('a received logger that another phone has prepared for a new trip', () 
     const { services, clock, device } = await createExtractionFixture(10);
     const request = { ...REQUEST, shipmentLabel: 'ROUTE-7' };
     const receive = () => clock.runUntilSettled(receiveLogger(services, request, { signal }));
-    const extract = ({ id }) => clock.runUntilSettled(extractLogger(services, id, { signal }));
+    const runExtraction = ({ id }) =>
+      clock.runUntilSettled(extractLogger(services, id, { signal }));
 
     const row = await receive();
-    await extract(row);
+    await runExtraction(row);
     await clock.advance(MS_PER_DAY);
     device.eraseRecords();
     device.recordTrip(10);
     await clock.advance(9 * 300_000);
-    return { row, receive, extract };
+    return { row, receive, runExtraction };
   }
 
   test('gives leadingGap if it is extracted from its old row', async () => {
-    const { row, extract } = await createReusedLoggerFixture();
+    const { row, runExtraction } = await createReusedLoggerFixture();
 
-    expect((await extract(row)).warnings).toEqual(['leadingGap', 'unverifiedStart']);
+    expect((await runExtraction(row)).warnings).toEqual(['leadingGap', 'unverifiedStart']);
   });
 
   test('gives no leadingGap if it is received again under the same shipment ID', async () => {
-    const { receive, extract } = await createReusedLoggerFixture();
+    const { receive, runExtraction } = await createReusedLoggerFixture();
 
-    expect((await extract(await receive())).warnings).toEqual(['unverifiedStart']);
+    expect((await runExtraction(await receive())).warnings).toEqual(['unverifiedStart']);
   });
 });
 
 describe('Cancel after Resume', () => {
-  async function resumeAndCancel(extract) {
+  async function resumeAndCancel(runExtraction) {
     const controller = new AbortController();
     const onProgress = runOnceAtCount(500, () => controller.abort());
-    await expect(extract({ signal: controller.signal, onProgress })).rejects.toThrow();
+    await expect(runExtraction({ signal: controller.signal, onProgress })).rejects.toThrow();
   }
 
   test('keeps the partial files that were saved before', async () => {
-    const { services, extract, extractUntilFailure } = await createExtractionFixture(1000);
+    const { services, runExtraction, extractUntilFailure } = await createExtractionFixture(1000);
     const partialSession = await buildPartialFiles(services, (await extractUntilFailure()).id);
     const partialCsv = await readCsv(services, partialSession);
-    await resumeAndCancel(extract);
+    await resumeAndCancel(runExtraction);
 
     expect(await readCsv(services, partialSession)).toBe(partialCsv);
   });
 
   test('leaves no limit status from a partial export that failed', async () => {
-    const { services, extract, extractUntilFailure } = await createExtractionFixture(1000);
+    const { services, runExtraction, extractUntilFailure } = await createExtractionFixture(1000);
     const { id } = await extractUntilFailure();
     services.files.capacityBytes = 0;
     await expect(buildPartialFiles(services, id)).rejects.toMatchObject({ code: 'storageFull' });
     services.files.capacityBytes = Infinity;
-    await resumeAndCancel(extract);
+    await resumeAndCancel(runExtraction);
 
     expect(getSession(services, id)).toMatchObject({
       state: 'Cancelled',
@@ -108,10 +109,10 @@ describe('Cancel after Resume', () => {
 });
 
 test('a removed logger is not extracted', async () => {
-  const { services, row, extract } = await createExtractionFixture(10);
+  const { services, row, runExtraction } = await createExtractionFixture(10);
   removeLogger(services, row.id);
 
-  await expect(extract()).rejects.toMatchObject({ code: 'loggerNotListed' });
+  await expect(runExtraction()).rejects.toMatchObject({ code: 'loggerNotListed' });
   expect(listSessionRows(services)).toEqual([]);
 });
 

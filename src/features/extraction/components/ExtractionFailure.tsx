@@ -11,11 +11,12 @@ import { LoggerNotFoundAdvice } from '@/src/shared/components/LoggerNotFoundAdvi
 import { LoggerPasswordSheet } from '@/src/shared/components/LoggerPasswordSheet';
 import { Notice } from '@/src/shared/components/Notice';
 import { Screen } from '@/src/shared/components/Screen';
+import { useSavePassword } from '@/src/shared/hooks/useSavePassword';
 import { describeError } from '@/src/utils/describeError';
 
 import { ExtractionSteps } from './ExtractionSteps';
 import { ReadingCount } from './ReadingCount';
-import { useFailureActions } from '../hooks/useFailureActions';
+import { useFailedSession } from '../hooks/useFailedSession';
 
 interface ExtractionFailureProps {
   header: ReactElement;
@@ -33,7 +34,8 @@ export function ExtractionFailure({
   onRetry,
 }: ExtractionFailureProps): ReactElement {
   const { t } = useTranslation();
-  const { failedSession, savePartialFiles, submitPassword } = useFailureActions(logger, onRetry);
+  const { failedSession, savePartialFiles } = useFailedSession(logger.id);
+  const savePassword = useSavePassword(logger.mac, onRetry);
   const needsPassword = error.code === 'loggerPasswordWrong';
   const [isPasswordSheetVisible, setIsPasswordSheetVisible] = useState(needsPassword);
   const failureKind = getFailureKind(error, progress);
@@ -82,7 +84,7 @@ export function ExtractionFailure({
       )}
       <LoggerPasswordSheet
         isVisible={isPasswordSheetVisible}
-        onSubmit={submitPassword.run}
+        onSubmit={savePassword}
         onClose={() => setIsPasswordSheetVisible(false)}
       />
     </Screen>

@@ -1,8 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { INTERVALS_SEC, NOMINAL_RECORD_CAPACITY } from '@/src/domain/intervals';
-import { SECONDS_PER_DAY } from '@/src/domain/units';
+import { getCapacityDays, INTERVALS_SEC } from '@/src/domain/intervals';
 import { LimitsSheet } from '@/src/shared/components/LimitsSheet';
 import { ListGroup } from '@/src/shared/components/ListGroup';
 import { ValueRow } from '@/src/shared/components/ValueRow';
@@ -18,7 +17,7 @@ export function DefaultsSection(): ReactElement {
   const [isLimitsSheetVisible, setIsLimitsSheetVisible] = useState(false);
 
   const intervalOptions = INTERVALS_SEC.map((intervalSec) => {
-    const capacityDays = Math.floor((NOMINAL_RECORD_CAPACITY * intervalSec) / SECONDS_PER_DAY);
+    const capacityDays = getCapacityDays(intervalSec);
     return {
       value: intervalSec,
       label: formatters.formatInterval(intervalSec),

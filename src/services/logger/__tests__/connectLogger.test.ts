@@ -7,23 +7,23 @@ const OTHER_MAC = 'DD:34:02:06:D0:6C';
 
 describe('on Android', () => {
   test('the search reports the signal strength', async () => {
-    const { connect } = createDriverFixture({ rssiDbm: -71 });
+    const { connectDriver } = createDriverFixture({ rssiDbm: -71 });
     const onSearchProgress = jest.fn();
-    await connect({ onSearchProgress });
+    await connectDriver({ onSearchProgress });
     expect(onSearchProgress).toHaveBeenNthCalledWith(1, { stage: 'searching', rssiDbm: null });
     expect(onSearchProgress).toHaveBeenLastCalledWith({ stage: 'connecting', rssiDbm: -71 });
   });
 
   test('a refused scan falls back to connecting by address', async () => {
-    const { connect, gatt } = createDriverFixture();
+    const { connectDriver, gatt } = createDriverFixture();
     gatt.scanError = new AppError('bluetoothScanFailed', 'Too many scans');
-    expect((await connect()).info.model).toBe('K6p_NRF52XX');
+    expect((await connectDriver()).info.model).toBe('K6p_NRF52XX');
   });
 
   test('a second connection needs no scan', async () => {
-    const { connect, gatt } = createDriverFixture();
-    await (await connect()).disconnect();
-    await connect();
+    const { connectDriver, gatt } = createDriverFixture();
+    await (await connectDriver()).disconnect();
+    await connectDriver();
     expect(gatt.scanCount).toBe(1);
   });
 });
@@ -39,49 +39,50 @@ describe('on iOS', () => {
   test.each(['systemFrame', 'macSuffix', 'name'])(
     'a logger that advertises its %s is found without connecting to another',
     async (advertisedIdentity) => {
-      const { connect, device, neighbor } = createFixtureWithStrongerNeighbor(advertisedIdentity);
-      await connect({ serial: '633640' });
+      const { connectDriver, device, neighbor } =
+        createFixtureWithStrongerNeighbor(advertisedIdentity);
+      await connectDriver({ serial: '633640' });
       expect([device.connectionCount, neighbor.connectionCount]).toEqual([1, 0]);
     },
   );
 
   test('an anonymous logger is found by its System ID, and the neighbour receives no packet', async () => {
-    const { connect, device, neighbor } = createFixtureWithStrongerNeighbor('none');
-    await connect({ shouldSetClock: true });
+    const { connectDriver, device, neighbor } = createFixtureWithStrongerNeighbor('none');
+    await connectDriver({ shouldSetClock: true });
     expect([device.isConnected, neighbor.isConnected]).toEqual([true, false]);
     expect([neighbor.connectionCount, neighbor.sentPacketCount]).toEqual([1, 0]);
   });
 
   test('a wrong password of an anonymous logger is reported', async () => {
-    const { connect } = createFixtureWithStrongerNeighbor('none');
-    await expect(connect({ password: 'incorrect' })).rejects.toMatchObject({
+    const { connectDriver } = createFixtureWithStrongerNeighbor('none');
+    await expect(connectDriver({ password: 'incorrect' })).rejects.toMatchObject({
       code: 'loggerPasswordWrong',
     });
   });
 
   test('a device with the right serial and another MAC is refused', async () => {
-    const { connect, neighbor } = createFixtureWithStrongerNeighbor('name');
-    await expect(connect({ serial: '214810' })).rejects.toMatchObject({
+    const { connectDriver, neighbor } = createFixtureWithStrongerNeighbor('name');
+    await expect(connectDriver({ serial: '214810' })).rejects.toMatchObject({
       code: 'loggerMacMismatch',
     });
     expect(neighbor.commandLog).toEqual([]);
   });
 
   test('a neighbour is tried only once while the logger is missing', async () => {
-    const { connect, device, neighbor } = createFixtureWithStrongerNeighbor('none');
+    const { connectDriver, device, neighbor } = createFixtureWithStrongerNeighbor('none');
     device.faults.isOutOfRange = true;
-    await expect(connect()).rejects.toMatchObject({ code: 'loggerNotFound' });
+    await expect(connectDriver()).rejects.toMatchObject({ code: 'loggerNotFound' });
     expect(neighbor.connectionCount).toBe(1);
   });
 
   test('a failed scan is reported', async () => {
-    const { connect, gatt } = createFixtureWithStrongerNeighbor('name');
+    const { connectDriver, gatt } = createFixtureWithStrongerNeighbor('name');
     gatt.scanError = new AppError('bluetoothScanFailed', 'Scan refused');
-    await expect(connect()).rejects.toBe(gatt.scanError);
+    await expect(connectDriver()).rejects.toBe(gatt.scanError);
   });
 
   test('readLoggerMac reads the MAC of a nearby logger that does not advertise it', async () => {
-    const { services, clock, run } = createFixtureWithStrongerNeighbor('name');
+    const { services, clock, runUntilSettled } = createFixtureWithStrongerNeighbor('name');
     const onUpdate = jest.fn();
     const stopScan = scanNearbyLoggers(services, { onUpdate, onError: jest.fn() });
     await clock.advance(1000);
@@ -89,7 +90,9 @@ describe('on iOS', () => {
     const [nearest] = onUpdate.mock.lastCall[0];
     expect(nearest).toMatchObject({ mac: null, serial: '214810' });
     const { signal } = new AbortController();
-    expect(await run(readLoggerMac(services, nearest.deviceId, signal))).toBe(OTHER_MAC);
+    expect(await runUntilSettled(readLoggerMac(services, nearest.deviceId, signal))).toBe(
+      OTHER_MAC,
+    );
   });
 });
 
@@ -112,21 +115,24 @@ test.each([
   ['a beacon without a humidity sensor', { kind: 'beacon' }, 'notALogger'],
   ['a device without the KBeacon service', { kind: 'foreignDevice' }, 'notALogger'],
 ])('%s fails at the first attempt and closes the link', async (_name, setup, code) => {
-  const { connect, device } = createDriverFixture(setup);
-  await expect(connect()).rejects.toMatchObject({ code });
+  const { connectDriver, device } = createDriverFixture(setup);
+  await expect(connectDriver()).rejects.toMatchObject({ code });
   expect([device.connectionCount, device.isConnected]).toEqual([1, false]);
 });
 
 test('a changed password is accepted', async () => {
-  const { connect, device } = createDriverFixture({ password: 'warehouse-7', systemIdBytes: 6 });
-  await connect({ password: 'warehouse-7' });
+  const { connectDriver, device } = createDriverFixture({
+    password: 'warehouse-7',
+    systemIdBytes: 6,
+  });
+  await connectDriver({ password: 'warehouse-7' });
   expect(device.isConnected).toBe(true);
 });
 
 test('the first packets may be lost while the subscription takes effect', async () => {
-  const { connect, device } = createDriverFixture();
+  const { connectDriver, device } = createDriverFixture();
   device.faults.droppedPacketIndexes = [0, 1, 2];
-  await connect();
+  await connectDriver();
   expect(device.connectionCount).toBe(1);
 });
 
@@ -134,36 +140,36 @@ test.each([
   [undefined, -480],
   [true, 0],
 ])('shouldSetClock %s leaves a clock offset of %s s', async (shouldSetClock, offsetSec) => {
-  const { connect, device } = createDriverFixture();
+  const { connectDriver, device } = createDriverFixture();
   device.memory.clockOffsetSec = -480;
-  await connect({ shouldSetClock });
+  await connectDriver({ shouldSetClock });
   expect(device.memory.clockOffsetSec).toBe(offsetSec);
 });
 
 test('a missing logger is reported after 20 to 30 s', async () => {
-  const { connect, clock, device } = createDriverFixture();
+  const { connectDriver, clock, device } = createDriverFixture();
   device.faults.isOutOfRange = true;
   const startMs = clock.getTimeMs();
-  await expect(connect()).rejects.toMatchObject({ code: 'loggerNotFound' });
+  await expect(connectDriver()).rejects.toMatchObject({ code: 'loggerNotFound' });
   expect(clock.getTimeMs() - startMs).toBeGreaterThanOrEqual(20_000);
   expect(clock.getTimeMs() - startMs).toBeLessThan(30_000);
 });
 
 test.each([1000, 5000])('an abort after %s ms ends the search at once', async (abortMs) => {
-  const { connect, clock, device } = createDriverFixture();
+  const { connectDriver, clock, device } = createDriverFixture();
   device.faults.isOutOfRange = true;
   const controller = new AbortController();
   clock.setTimer(() => controller.abort(), abortMs);
   const startMs = clock.getTimeMs();
-  await expect(connect({ signal: controller.signal })).rejects.toMatchObject({
+  await expect(connectDriver({ signal: controller.signal })).rejects.toMatchObject({
     code: 'operationCancelled',
   });
   expect(clock.getTimeMs() - startMs).toBe(abortMs);
 });
 
 test('nothing is scanned while Bluetooth is off', async () => {
-  const { connect, services, gatt } = createDriverFixture();
+  const { connectDriver, services, gatt } = createDriverFixture();
   services.bluetooth.setStatus('poweredOff');
-  await expect(connect()).rejects.toMatchObject({ code: 'bluetoothUnavailable' });
+  await expect(connectDriver()).rejects.toMatchObject({ code: 'bluetoothUnavailable' });
   expect(gatt.scanCount).toBe(0);
 });

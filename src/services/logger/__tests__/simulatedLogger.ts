@@ -12,9 +12,9 @@ export function createDriverFixture(setup = {}) {
   const gatt = new FakeGattTransport(clock);
   const services = { clock, gatt, bluetooth: new FakeBluetoothAccess() };
   const device = gatt.addLogger({ mac: MAC, ...setup });
-  const run = (promise) => clock.runUntilSettled(promise);
+  const runUntilSettled = (promise) => clock.runUntilSettled(promise);
   const { signal } = new AbortController();
-  const connect = (options = {}) =>
-    run(connectLogger(services, { mac: MAC, serial: null, signal, ...options }));
-  return { services, clock, gatt, device, run, connect };
+  const connectDriver = (options = {}) =>
+    runUntilSettled(connectLogger(services, { mac: MAC, serial: null, signal, ...options }));
+  return { services, clock, gatt, device, runUntilSettled, connectDriver };
 }

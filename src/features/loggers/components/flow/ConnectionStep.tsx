@@ -11,9 +11,9 @@ import { LoggerPasswordSheet } from '@/src/shared/components/LoggerPasswordSheet
 import { LoggerSearchStatus } from '@/src/shared/components/LoggerSearchStatus';
 import { Screen } from '@/src/shared/components/Screen';
 import { useBluetoothStatus } from '@/src/shared/hooks/useBluetoothStatus';
+import { useSavePassword } from '@/src/shared/hooks/useSavePassword';
 
 import { StepTitle } from './StepTitle';
-import { useSavePassword } from '../../hooks/useSavePassword';
 
 interface ConnectionStepProps {
   header: ReactNode;
@@ -41,11 +41,11 @@ export function ConnectionStep({
 }: ConnectionStepProps): ReactElement {
   const { t } = useTranslation();
   const bluetoothStatus = useBluetoothStatus();
-  const [isPasswordSheetOpen, setIsPasswordSheetOpen] = useState(false);
+  const [isPasswordSheetVisible, setIsPasswordSheetVisible] = useState(false);
   const savePassword = useSavePassword(logger.mac, onRetry);
 
   function submitPassword(password: string): void {
-    setIsPasswordSheetOpen(false);
+    setIsPasswordSheetVisible(false);
     savePassword(password);
   }
 
@@ -56,7 +56,7 @@ export function ConnectionStep({
     if (error.code === 'loggerPasswordWrong') {
       const label = t('loggers.password.open');
       return (
-        <Button icon="key-outline" label={label} onPress={() => setIsPasswordSheetOpen(true)} />
+        <Button icon="key-outline" label={label} onPress={() => setIsPasswordSheetVisible(true)} />
       );
     }
     return <Button icon="refresh" label={t('common.retry')} onPress={onRetry} />;
@@ -82,9 +82,9 @@ export function ConnectionStep({
       {children}
       {error?.code === 'loggerNotFound' && <LoggerNotFoundAdvice />}
       <LoggerPasswordSheet
-        isVisible={isPasswordSheetOpen}
+        isVisible={isPasswordSheetVisible}
         onSubmit={submitPassword}
-        onClose={() => setIsPasswordSheetOpen(false)}
+        onClose={() => setIsPasswordSheetVisible(false)}
       />
     </Screen>
   );

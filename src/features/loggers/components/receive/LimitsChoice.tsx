@@ -14,7 +14,7 @@ import { RadioList } from '@/src/shared/components/RadioList';
 import { useFormatters } from '@/src/shared/hooks/useFormatters';
 import { useUiStore } from '@/src/shared/store/useUiStore';
 
-import { useLimitsText } from '../../hooks/useLimitsText';
+import { useLimitsFormatter } from '../../hooks/useLimitsFormatter';
 
 type Choice = LimitPresetName | 'custom';
 
@@ -27,7 +27,7 @@ interface LimitsChoiceProps {
 export function LimitsChoice({ limits, onChange }: LimitsChoiceProps): ReactElement {
   const { t } = useTranslation();
   const { formatTemperatureRange } = useFormatters();
-  const formatLimits = useLimitsText();
+  const formatLimits = useLimitsFormatter();
   const settings = useUiStore((state) => state.settings);
   const [isEditing, setIsEditing] = useState(false);
   const choice = limits && (findPresetName(limits) ?? 'custom');

@@ -11,7 +11,7 @@ import { ValueRow } from '@/src/shared/components/ValueRow';
 import { useFormatters } from '@/src/shared/hooks/useFormatters';
 
 import { LimitsChoice } from './LimitsChoice';
-import { useLimitsText } from '../../hooks/useLimitsText';
+import { useLimitsFormatter } from '../../hooks/useLimitsFormatter';
 import { useListedLogger } from '../../hooks/useListedLogger';
 import { useRegistrationLookup } from '../../hooks/useRegistrationLookup';
 import { LabelSummary } from '../flow/LabelSummary';
@@ -26,7 +26,7 @@ interface ReviewStepProps {
 /** Shows the known registration, or else asks for the limits. */
 export function ReviewStep({ header, labels, onConfirm }: ReviewStepProps): ReactElement {
   const { t } = useTranslation();
-  const formatLimits = useLimitsText();
+  const formatLimits = useLimitsFormatter();
   const { shipmentId } = labels.shipment;
   const { registration, otherShipmentId } = useRegistrationLookup(labels.logger.mac, shipmentId);
   const listedLogger = useListedLogger(labels.logger.mac);

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { NOMINAL_RECORD_CAPACITY } from '@/src/domain/intervals';
-import { MS_PER_SECOND, SECONDS_PER_DAY } from '@/src/domain/units';
+import { getCapacityDays, NOMINAL_RECORD_CAPACITY } from '@/src/domain/intervals';
+import { MS_PER_SECOND } from '@/src/domain/units';
 import { AppText } from '@/src/shared/atoms/AppText';
 import { Card } from '@/src/shared/atoms/Card';
 import { useFormatters } from '@/src/shared/hooks/useFormatters';
@@ -14,7 +14,7 @@ export function CapacityCard({ intervalSec }: { intervalSec: number }): ReactEle
   const { formatDate, formatNumber } = useFormatters();
   const { clock } = useServices();
   const capacitySec = NOMINAL_RECORD_CAPACITY * intervalSec;
-  const dayCount = Math.floor(capacitySec / SECONDS_PER_DAY);
+  const dayCount = getCapacityDays(intervalSec);
 
   return (
     <Card accessible aria-live="polite" style={styles.card}>

@@ -8,7 +8,7 @@ import { Screen } from '@/src/shared/components/Screen';
 import { ValueRow } from '@/src/shared/components/ValueRow';
 import { useFormatters } from '@/src/shared/hooks/useFormatters';
 
-import { useLimitsText } from '../../hooks/useLimitsText';
+import { useLimitsFormatter } from '../../hooks/useLimitsFormatter';
 import { useListedLogger } from '../../hooks/useListedLogger';
 import type { RecordingChoices } from '../../hooks/useRegisterFlow';
 import { LabelSummary } from '../flow/LabelSummary';
@@ -30,7 +30,7 @@ export function ConfirmStep({
 }: ConfirmStepProps): ReactElement {
   const { t } = useTranslation();
   const { formatInterval } = useFormatters();
-  const formatLimits = useLimitsText();
+  const formatLimits = useLimitsFormatter();
   const listedLogger = useListedLogger(labels.logger.mac);
 
   return (

@@ -13,7 +13,7 @@ import { useFormatters } from '@/src/shared/hooks/useFormatters';
 import { useUiStore } from '@/src/shared/store/useUiStore';
 
 import { CapacityCard } from './CapacityCard';
-import { useLimitsText } from '../../hooks/useLimitsText';
+import { useLimitsFormatter } from '../../hooks/useLimitsFormatter';
 import type { RecordingChoices } from '../../hooks/useRegisterFlow';
 import { LabelSummary } from '../flow/LabelSummary';
 import { StepTitle } from '../flow/StepTitle';
@@ -35,7 +35,7 @@ export function IntervalStep({
 }: IntervalStepProps): ReactElement {
   const { t } = useTranslation();
   const { formatInterval } = useFormatters();
-  const formatLimits = useLimitsText();
+  const formatLimits = useLimitsFormatter();
   const settings = useUiStore((state) => state.settings);
   const [isEditingLimits, setIsEditingLimits] = useState(false);
 

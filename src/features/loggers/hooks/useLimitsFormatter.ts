@@ -4,7 +4,7 @@ import { findPresetName, type Limits } from '@/src/domain/limits';
 import { useFormatters } from '@/src/shared/hooks/useFormatters';
 
 /** Returns a formatter that gives "Chilled · 2 to 8 °C", with the humidity only if it is limited. */
-export function useLimitsText(): (limits: Limits) => string {
+export function useLimitsFormatter(): (limits: Limits) => string {
   const { t } = useTranslation();
   const { formatTemperatureRange, formatHumidityRange } = useFormatters();
   return (limits) => {

@@ -2,26 +2,23 @@ import { router } from 'expo-router';
 import { useCallback } from 'react';
 
 import { buildPartialFiles } from '@/src/features/exports/services/buildSessionFiles';
-import { saveLoggerPassword } from '@/src/features/loggers/services/loggerConnection';
 import { findResumableSession } from '@/src/features/sessions/services/resumeSession';
-import type { LoggerRow } from '@/src/services/db/schema/loggers';
 import type { SessionRow } from '@/src/services/db/schema/sessions';
 import type { PlatformServices } from '@/src/services/platform/platformServices';
 import { type AsyncAction, useAsyncAction } from '@/src/shared/hooks/useAsyncAction';
 import { useDatabaseQuery } from '@/src/shared/hooks/useDatabaseQuery';
 import { useServices } from '@/src/shared/hooks/useServices';
 
-interface FailureActions {
+interface FailedSessionAccess {
   /** The session whose transfer can be resumed, with the readings that reached the disk. */
   failedSession: SessionRow | null;
   savePartialFiles: AsyncAction<[sessionId: string]>;
-  submitPassword: AsyncAction<[password: string]>;
 }
 
-export function useFailureActions({ id, mac }: LoggerRow, retry: () => void): FailureActions {
+export function useFailedSession(loggerId: string): FailedSessionAccess {
   const services = useServices();
   const session = useDatabaseQuery(
-    useCallback((current: PlatformServices) => findResumableSession(current, id), [id]),
+    useCallback((current: PlatformServices) => findResumableSession(current, loggerId), [loggerId]),
   );
   const savePartialFiles = useAsyncAction(
     async (sessionId: string) => {
@@ -31,13 +28,6 @@ export function useFailureActions({ id, mac }: LoggerRow, retry: () => void): Fa
     },
     { shouldToastError: true },
   );
-  const submitPassword = useAsyncAction(
-    async (password: string) => {
-      await saveLoggerPassword(services, mac, password);
-      retry();
-    },
-    { shouldToastError: true },
-  );
   const failedSession = session?.state === 'Failed' ? session : null;
-  return { failedSession, savePartialFiles, submitPassword };
+  return { failedSession, savePartialFiles };
 }

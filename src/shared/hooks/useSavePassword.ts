@@ -1,7 +1,7 @@
-import { useAsyncAction } from '@/src/shared/hooks/useAsyncAction';
-import { useServices } from '@/src/shared/hooks/useServices';
+import { saveLoggerPassword } from '@/src/features/loggers/services/loggerConnection';
 
-import { saveLoggerPassword } from '../services/loggerConnection';
+import { useAsyncAction } from './useAsyncAction';
+import { useServices } from './useServices';
 
 /** Returns a function that stores the logger's password and then calls `onSaved`. */
 export function useSavePassword(mac: string, onSaved: () => void): (password: string) => void {
