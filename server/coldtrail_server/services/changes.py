@@ -3,11 +3,12 @@
 from uuid import UUID
 
 from pydantic import BaseModel
-from sqlmodel import Session, func, select
+from sqlmodel import Session, text
 
 from coldtrail_server.models import ExtractionSession, Upload
 
 CHANNEL = "history_changed"
+NOTIFY_STATEMENT = text("SELECT pg_notify(:channel, :payload)")
 
 
 class Change(BaseModel):
@@ -22,7 +23,7 @@ def get_teams(row: Upload | ExtractionSession) -> list[str]:
 
 def publish_change(db: Session, *, owner_id: UUID, teams: list[str]) -> None:
     payload = Change(owner_id=owner_id, teams=teams).model_dump_json()
-    db.exec(select(func.pg_notify(CHANNEL, payload)))
+    db.connection().execute(NOTIFY_STATEMENT, {"channel": CHANNEL, "payload": payload})
 
 
 def publish_row_change(db: Session, row: Upload | ExtractionSession) -> None:

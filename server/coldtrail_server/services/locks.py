@@ -5,7 +5,9 @@ To avoid deadlocks, a transaction that holds several session locks takes the rec
 
 from uuid import UUID
 
-from sqlmodel import Session, func, select
+from sqlmodel import Session, text
+
+LOCK_STATEMENT = text("SELECT pg_advisory_xact_lock(hashtextextended(:name, 0))")
 
 
 def lock_records(db: Session) -> None:
@@ -33,4 +35,4 @@ def lock_login(db: Session, email: str) -> None:
 
 
 def _acquire_lock(db: Session, name: str) -> None:
-    db.exec(select(func.pg_advisory_xact_lock(func.hashtextextended(name, 0))))
+    db.connection().execute(LOCK_STATEMENT, {"name": name})
