@@ -38,7 +38,7 @@ test('a sync with nothing to send makes two requests and no commit', async () =>
   expect(getCommitCountStore(phone.services).getState()).toBe(commitCount);
 });
 
-test('hostile text in an event reaches the server with its hash intact', async () => {
+test('an event with control characters and lone surrogates keeps its hash on the server', async () => {
   const text = '\u0000\n\u001d\ud83e 冷链 🧊'.repeat(1000);
   const actor = { id: '', email: text };
   recordAuditEvent(phone.services, { type: 'signIn', outcome: 'failure', actor, detail: { text } });

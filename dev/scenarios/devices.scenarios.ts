@@ -1,10 +1,10 @@
-
 import type { FakeServices } from '@/dev/fakes/createFakeServices';
 import { addFailedSession } from '@/dev/fixtures/completedSession';
 import { addLoggerRow } from '@/dev/fixtures/loggerRow';
 import { addQueuedFile } from '@/dev/fixtures/queuedFile';
 import { addSignedInUser } from '@/dev/fixtures/signedInUser';
 import { MS_PER_HOUR } from '@/src/domain/units';
+import { loggers } from '@/src/services/db/schema/loggers';
 
 import type { Scenario } from './scenario';
 
@@ -27,6 +27,8 @@ async function addLoggers(services: FakeServices): Promise<string> {
     intervalSec: 60,
     registeredAt: getTimeBefore(30),
   });
+  // A scenario has no server, so Devices would report the rows as not sent.
+  services.database.update(loggers).set({ syncedRevision: 1 }).run();
   return '/';
 }
 

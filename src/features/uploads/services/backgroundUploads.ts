@@ -13,7 +13,7 @@ const MAX_BACKGROUND_UPLOAD_COUNT = 20;
 /** Keyed by file id. An entry outlives a failed upload, so that a file is handed over only once. */
 const getControllers = defineRuntimeState(() => new Map<string, AbortController>());
 
-async function handOverFile(
+async function startBackgroundUpload(
   services: PlatformServices,
   fileId: string,
   token: string,
@@ -38,7 +38,7 @@ export async function startBackgroundUploads(
 ): Promise<void> {
   for (const { id } of listFilesInState(services, 'Pending', MAX_BACKGROUND_UPLOAD_COUNT)) {
     if (!getControllers(services).has(id)) {
-      await handOverFile(services, id, token).catch((error: unknown) =>
+      await startBackgroundUpload(services, id, token).catch((error: unknown) =>
         reportUnexpectedError(services, error),
       );
     }

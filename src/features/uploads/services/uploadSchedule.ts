@@ -1,13 +1,14 @@
-import { and, eq, gt, isNotNull, isNull, lte, min, or } from 'drizzle-orm';
+import { and, eq, gt, isNotNull, isNull, lte, min, or, sql } from 'drizzle-orm';
 
 import { MAX_RETRY_DELAY_MS } from '@/src/domain/retryPolicy';
 import { type ExportFileRow, exportFiles } from '@/src/services/db/schema/exportFiles';
 import type { PlatformServices } from '@/src/services/platform/platformServices';
 
-/** A Failed file has a `nextAttemptAt` only while it is owed an extra attempt. */
-const isScheduled = or(
-  eq(exportFiles.uploadState, 'Pending'),
-  and(eq(exportFiles.uploadState, 'Failed'), isNotNull(exportFiles.nextAttemptAt)),
+/** A Failed file has a `nextAttemptAt` only while an extra attempt is pending. */
+const isScheduled = and(
+  // SQLite uses a partial index only if the query repeats its condition without parameters.
+  sql`upload_state NOT IN ('Uploading', 'Uploaded')`,
+  or(eq(exportFiles.uploadState, 'Pending'), isNotNull(exportFiles.nextAttemptAt)),
 );
 
 /** Returns the file to send now, preferring those with fewer failed attempts. */
