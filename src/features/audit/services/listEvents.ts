@@ -1,9 +1,10 @@
-import { and, count, desc, eq, inArray, or, type SQL, sql } from 'drizzle-orm';
+import { and, count, desc, eq, inArray, type SQL } from 'drizzle-orm';
 
 import type { AuditEventType } from '@/src/domain/auditEvent';
 import { type AuditEventRow, auditEvents } from '@/src/services/db/schema/auditEvents';
 import { installations } from '@/src/services/db/schema/installations';
 import { syncRefusals } from '@/src/services/db/schema/syncRefusals';
+import { buildSearchCondition } from '@/src/services/db/searchCondition';
 import type { PlatformServices } from '@/src/services/platform/platformServices';
 
 import { countUnsyncedEvents, listInstallations } from './installations';
@@ -31,20 +32,9 @@ export interface TrailSummary {
   firstMissingSequence: number | null;
 }
 
-function buildSearchCondition(search: string): SQL | undefined {
-  const term = search.replace(/\s/g, '').toUpperCase();
-  if (term === '') {
-    return undefined;
-  }
-  return or(
-    sql`instr(${auditEvents.shipmentId}, ${term}) > 0`,
-    sql`instr(replace(${auditEvents.mac}, ':', ''), ${term.replace(/[:-]/g, '')}) > 0`,
-  );
-}
-
 export function buildFilterCondition({ search, type, userEmail }: EventFilter): SQL | undefined {
   return and(
-    buildSearchCondition(search),
+    buildSearchCondition(auditEvents, search),
     type === null ? undefined : eq(auditEvents.type, type),
     userEmail === null ? undefined : eq(auditEvents.userEmail, userEmail),
   );

@@ -2,8 +2,8 @@ import { AppError, toAppError } from '@/src/domain/errors';
 import { runWithLoggerLock } from '@/src/features/loggers/services/loggerLock';
 import { markLoggerExtracted } from '@/src/features/loggers/services/loggerRows';
 import { discardCorruptChunks } from '@/src/features/sessions/services/chunks';
-import { listSessions } from '@/src/features/sessions/services/listSessions';
 import {
+  findLatestSession,
   getSession,
   listSessionsInStates,
   updateSession,
@@ -16,7 +16,7 @@ import type { PlatformServices } from '@/src/services/platform/platformServices'
 import { ensureFileIntact } from './ensureFileIntact';
 import { reportExportError } from './exportErrors';
 import { recordExportEvent } from './exportEvents';
-import { findSessionFile } from './exportFileRows';
+import { findSessionFile, listSessionFiles } from './exportFileRows';
 import { runInQueue } from './exportQueue';
 import { type ExportProgressListener, saveMissingFiles } from './exportSteps';
 import { copyPendingFiles } from './publicCopies';
@@ -157,8 +157,9 @@ export async function finishPendingExports(services: PlatformServices): Promise<
   for (const session of listSessionsInStates(services, ['Building'])) {
     await finishBuild(services, session).catch(reportError);
   }
-  const [latestSession] = listSessions(services, { search: '', filter: 'all', limit: 1 });
-  for (const file of latestSession?.files ?? []) {
+  const latestSession = findLatestSession(services);
+  const latestFiles = latestSession === null ? [] : listSessionFiles(services, latestSession.id);
+  for (const file of latestFiles) {
     await ensureFileIntact(services, file.id).catch(reportError);
   }
   await copyPendingFiles(services);

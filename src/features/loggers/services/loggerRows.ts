@@ -1,8 +1,8 @@
 import { and, count, desc, eq, sql } from 'drizzle-orm';
 
 import { AppError } from '@/src/domain/errors';
-import { buildSearchCondition } from '@/src/features/sessions/services/searchCondition';
 import { type LoggerRow, loggers } from '@/src/services/db/schema/loggers';
+import { buildSearchCondition } from '@/src/services/db/searchCondition';
 import { runTransaction } from '@/src/services/db/transactions';
 import type { PlatformServices } from '@/src/services/platform/platformServices';
 

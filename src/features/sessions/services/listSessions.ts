@@ -2,9 +2,8 @@ import { and, desc, inArray, type SQL, sql } from 'drizzle-orm';
 
 import { type ExportFileRow, exportFiles } from '@/src/services/db/schema/exportFiles';
 import { type SessionRow, sessions } from '@/src/services/db/schema/sessions';
+import { buildSearchCondition } from '@/src/services/db/searchCondition';
 import type { PlatformServices } from '@/src/services/platform/platformServices';
-
-import { buildSearchCondition } from './searchCondition';
 
 export type SessionFilter = 'all' | 'notInLimits' | 'notUploaded';
 

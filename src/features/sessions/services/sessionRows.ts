@@ -1,4 +1,4 @@
-import { and, count, eq, inArray, sql } from 'drizzle-orm';
+import { and, count, desc, eq, inArray, sql } from 'drizzle-orm';
 import { v4 as createUuid } from 'uuid';
 
 import type { Actor } from '@/src/domain/auditEvent';
@@ -59,6 +59,12 @@ export function createSession(
 
 export function findSession(services: PlatformServices, sessionId: string): SessionRow | null {
   return services.database.select().from(sessions).where(eq(sessions.id, sessionId)).get() ?? null;
+}
+
+/** Uses insertion order, because `startedAt` runs backwards if the phone's clock is set back. */
+export function findLatestSession({ database }: PlatformServices): SessionRow | null {
+  const newestFirst = desc(sql`rowid`);
+  return database.select().from(sessions).orderBy(newestFirst).limit(1).get() ?? null;
 }
 
 export function getSession(services: PlatformServices, sessionId: string): SessionRow {

@@ -31,6 +31,7 @@ export const auditEvents = sqliteTable(
     index('audit_events_session_id').on(table.sessionId),
     index('audit_events_type').on(table.type),
     index('audit_events_user_email').on(table.userEmail),
+    index('audit_events_user_email_type').on(table.userEmail, table.type),
   ],
 );
 

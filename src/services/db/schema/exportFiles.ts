@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm';
 import { index, integer, sqliteTable, text, uniqueIndex } from 'drizzle-orm/sqlite-core';
 
 import type { ErrorCode, ErrorParameters } from '@/src/domain/errors';
@@ -42,6 +43,9 @@ export const exportFiles = sqliteTable(
   (table) => [
     uniqueIndex('export_files_session_kind').on(table.sessionId, table.kind),
     index('export_files_upload_state').on(table.uploadState, table.createdAt),
+    index('export_files_upload_order')
+      .on(table.attempts, table.createdAt, table.kind)
+      .where(sql`upload_state NOT IN ('Uploading', 'Uploaded')`),
     index('export_files_copied_at').on(table.copiedAt),
   ],
 );

@@ -77,7 +77,8 @@ export const sessions = sqliteTable(
     syncedRevision: integer('synced_revision').notNull().default(0),
   },
   (table) => [
-    index('sessions_started_at').on(table.startedAt),
+    // Includes the searched columns, so that a search reads only the rows that match.
+    index('sessions_started_at').on(table.startedAt, table.shipmentId, table.mac),
     index('sessions_logger_id').on(table.loggerId, table.startedAt),
     index('sessions_mac').on(table.mac),
     index('sessions_state').on(table.state),
@@ -86,7 +87,7 @@ export const sessions = sqliteTable(
       .where(sql`limit_status <> 'withinLimits'`),
     index('sessions_unsynced')
       .on(table.startedAt)
-      .where(sql`synced_revision < revision`),
+      .where(sql`synced_revision < revision AND state NOT IN ('Connecting', 'Transferring')`),
   ],
 );
 
