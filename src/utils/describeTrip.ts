@@ -1,6 +1,7 @@
 import type { TFunction } from 'i18next';
 
 import type { Limits } from '@/src/domain/limits';
+import { isUnixTime } from '@/src/domain/timeEstimation';
 import type {
   Excursion,
   ExcursionTotals,
@@ -86,11 +87,34 @@ export function describeWarning(
     });
   }
   if (code === 'clockDrift') {
+    if (!isUnixTime(loggerClockSec ?? 0)) {
+      return t('trip.warning.clockNotSet');
+    }
     const differenceSec = (loggerClockSec ?? 0) - (phoneClockSec ?? 0);
     const key = differenceSec > 0 ? 'trip.warning.clockAhead' : 'trip.warning.clockBehind';
     return t(key, { duration: formatDuration(Math.abs(differenceSec)) });
   }
   return t(`trip.warning.${code}`);
+}
+
+/** Returns a text such as "8 min ahead", or null if the clocks were never read. */
+export function describeClockDifference(
+  t: TFunction,
+  { formatDuration }: NumberFormatters,
+  { loggerClockSec, phoneClockSec }: TripTransfer,
+): string | null {
+  if (loggerClockSec === null || phoneClockSec === null) {
+    return null;
+  }
+  if (!isUnixTime(loggerClockSec)) {
+    return t('trip.clock.notSet');
+  }
+  const differenceSec = loggerClockSec - phoneClockSec;
+  if (differenceSec === 0) {
+    return t('trip.clock.exact');
+  }
+  const key = differenceSec > 0 ? 'trip.clock.ahead' : 'trip.clock.behind';
+  return t(key, { duration: formatDuration(Math.abs(differenceSec)) });
 }
 
 /** Returns a name such as "Temperature high". */

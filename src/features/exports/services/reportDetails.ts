@@ -1,6 +1,6 @@
 import type { DetailsContent } from '@/src/domain/pdf/reportContent';
-import { isUnixTime } from '@/src/domain/timeEstimation';
 import { MS_PER_SECOND } from '@/src/domain/units';
+import { describeClockDifference } from '@/src/utils/describeTrip';
 
 import { NO_VALUE_TEXT, type ReportContext } from './reportContext';
 
@@ -39,7 +39,10 @@ export function describeLoggerDetails(context: ReportContext): DetailsContent {
         t('report.logger.battery'),
         batteryPercent === null ? NO_VALUE_TEXT : formatPercent(batteryPercent),
       ],
-      [t('report.logger.clockDifference'), describeClockDifference(context)],
+      [
+        t('report.logger.clockDifference'),
+        describeClockDifference(t, formatters, session) ?? NO_VALUE_TEXT,
+      ],
       [t('report.logger.received'), receivedCount],
       [t('report.logger.outOfLimits'), formatNumber(session.stats.outOfRangeCount)],
       [t('report.logger.timeZone'), session.timeZone],
@@ -54,17 +57,4 @@ function describeDuration({ session, formatters }: ReportContext): string {
   }
   const durationMs = Date.parse(session.lastReadingAt) - Date.parse(session.firstReadingAt);
   return formatters.formatDuration(durationMs / MS_PER_SECOND);
-}
-
-/** A positive difference means that the logger is ahead of the phone. */
-function describeClockDifference({ session, t, formatters }: ReportContext): string {
-  if (session.loggerClockSec === null || session.phoneClockSec === null) {
-    return NO_VALUE_TEXT;
-  }
-  if (!isUnixTime(session.loggerClockSec)) {
-    return t('report.logger.clockNotSet');
-  }
-  const differenceSec = session.loggerClockSec - session.phoneClockSec;
-  const duration = formatters.formatDuration(differenceSec);
-  return differenceSec === 0 ? duration : `${differenceSec > 0 ? '+' : '-'}${duration}`;
 }

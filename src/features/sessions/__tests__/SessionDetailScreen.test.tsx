@@ -71,6 +71,15 @@ describe('a complete session', () => {
     expect(screen.getByText(/clock was 8 min ahead/)).toBeOnTheScreen();
   });
 
+  test('names an unset logger clock in place of a difference of decades', async () => {
+    await showSession(
+      addCompletedSession(services, { readingCount: 3, session: { loggerClockSec: 600 } }),
+    );
+
+    expect(screen.getByText('The logger’s clock was not set.')).toBeOnTheScreen();
+    expect(screen.getByText('Clock not set')).toBeOnTheScreen();
+  });
+
   test('asks to check the shipment if the start of the trip is missing', async () => {
     const logger = { registeredAt: '2027-01-07T08:00:00.000Z' };
     await showSession(addCompletedSession(services, { readingCount: 3, logger }));

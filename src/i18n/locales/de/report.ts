@@ -23,7 +23,6 @@ export const report: typeof english = {
     model: 'Modell, Firmware',
     battery: 'Batterie',
     clockDifference: 'Uhrabweichung',
-    clockNotSet: 'Uhr nicht gestellt',
     received: 'Messwerte empfangen',
     countOf: '{{part}} von {{total}}',
     outOfLimits: 'Messwerte außerhalb der Grenzen',

@@ -97,9 +97,6 @@ export const sessions: typeof english = {
     model: 'Modell, Firmware',
     battery: 'Batterie',
     clockDifference: 'Uhrabweichung',
-    clockExact: 'Keine',
-    clockAhead: '{{duration}} vor',
-    clockBehind: '{{duration}} nach',
   },
   timeline: 'Verlauf',
   table: {

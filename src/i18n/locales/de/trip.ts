@@ -21,6 +21,12 @@ export const trip: typeof english = {
     temperature: { high: 'Temperatur zu hoch', low: 'Temperatur zu niedrig' },
     humidity: { high: 'Feuchte zu hoch', low: 'Feuchte zu niedrig' },
   },
+  clock: {
+    exact: 'Keine',
+    ahead: '{{duration}} vor',
+    behind: '{{duration}} nach',
+    notSet: 'Uhr nicht gestellt',
+  },
   warning: {
     noReadings: 'Der Logger enthielt keine Messwerte.',
     partialTransfer: 'Nur {{received}} von {{expected}} Messwerten wurden empfangen.',
@@ -32,6 +38,7 @@ export const trip: typeof english = {
       'Der Anfang des Transports fehlt möglicherweise: Der Logger war voll oder wurde anderswo gelöscht. Prüfen Sie, ob er zu dieser Sendung gehört.',
     trailingGap:
       'Das Ende des Transports fehlt möglicherweise: Der Logger oder seine Uhr blieb vor dem Auslesen stehen.',
+    clockNotSet: 'Die Uhr des Loggers war nicht gestellt.',
     clockAhead: 'Die Uhr des Loggers ging gegenüber dem Telefon um {{duration}} vor.',
     clockBehind: 'Die Uhr des Loggers ging gegenüber dem Telefon um {{duration}} nach.',
     unverifiedStart:

@@ -21,7 +21,6 @@ export const report = {
     model: 'Model, firmware',
     battery: 'Battery',
     clockDifference: 'Clock difference',
-    clockNotSet: 'clock not set',
     received: 'Readings received',
     countOf: '{{part}} of {{total}}',
     outOfLimits: 'Readings out of limits',

@@ -93,9 +93,6 @@ export const sessions = {
     model: 'Model, firmware',
     battery: 'Battery',
     clockDifference: 'Clock difference',
-    clockExact: 'None',
-    clockAhead: '{{duration}} ahead',
-    clockBehind: '{{duration}} behind',
   },
   timeline: 'Timeline',
   table: {

@@ -18,6 +18,12 @@ export const trip = {
     temperature: { high: 'Temperature high', low: 'Temperature low' },
     humidity: { high: 'Humidity high', low: 'Humidity low' },
   },
+  clock: {
+    exact: 'None',
+    ahead: '{{duration}} ahead',
+    behind: '{{duration}} behind',
+    notSet: 'Clock not set',
+  },
   warning: {
     noReadings: 'The logger held no readings.',
     partialTransfer: 'Only {{received}} of {{expected}} readings were received.',
@@ -29,6 +35,7 @@ export const trip = {
       'The start of the trip may be missing: the logger was full or was erased elsewhere. Check that it belongs to this shipment.',
     trailingGap:
       'The end of the trip may be missing: the logger or its clock stopped before extraction.',
+    clockNotSet: 'The logger’s clock was not set.',
     clockAhead: 'The logger’s clock was {{duration}} ahead of the phone’s.',
     clockBehind: 'The logger’s clock was {{duration}} behind the phone’s.',
     unverifiedStart:
