@@ -6,7 +6,8 @@ import { i18n } from '@/src/i18n';
 import { describeLimitStatus, describeWarning } from '../describeTrip';
 import { getFormatters } from '../formatters';
 
-const TRANSFER = { receivedCount: 1200, expectedCount: 56_000, phoneClockSec: 1000 };
+const PHONE_CLOCK_SEC = 1_767_225_600;
+const TRANSFER = { receivedCount: 1200, expectedCount: 56_000, phoneClockSec: PHONE_CLOCK_SEC };
 
 function getTranslation(language = 'en') {
   return [i18n.getFixedT(language), getFormatters({ language, timeZone: 'UTC' })];
@@ -37,8 +38,8 @@ test('the status is translated', () => {
 });
 
 test.each([
-  [1480, /8\smin ahead/],
-  [520, /8\smin behind/],
+  [PHONE_CLOCK_SEC + 480, /8\smin ahead/],
+  [PHONE_CLOCK_SEC - 480, /8\smin behind/],
 ])('clockDrift shows the difference for a logger clock of %i', (loggerClockSec, expected) => {
   const text = describeWarning(...getTranslation(), 'clockDrift', { ...TRANSFER, loggerClockSec });
 
