@@ -46,6 +46,12 @@ module.exports = defineConfig([
     languageOptions: { globals: globals.node },
   },
   {
+    // The type checker skips these files, so lint has to find their undefined names.
+    files: UNTYPED_FILES,
+    languageOptions: { globals: { ...globals.browser, ...globals.jest, ...globals.node } },
+    rules: { 'no-undef': 'error' },
+  },
+  {
     files: ['**/*.{ts,tsx}'],
     ignores: UNTYPED_FILES,
     languageOptions: {
