@@ -9,4 +9,3 @@ import m0001 from './0001_protect_audit_events.sql';
 m0001
     }
   }
-  // 213fdac4d50327535bda916c807cdf7b
