@@ -39,8 +39,9 @@ export function drawTableGrid(
 
 /** Positions encoded rows on the grid, and restores the text state that they change. */
 export function drawTableRows(canvas: PageCanvas, rowOperators: string): void {
-  const firstBaseline = PAGE_HEIGHT - ROWS_TOP - ROW_BASELINE;
+  // Each row first moves down one line.
+  const startBaseline = PAGE_HEIGHT - ROWS_TOP - ROW_BASELINE + ROW_HEIGHT;
   canvas.appendOperators(
-    `q BT ${ROW_HEIGHT} TL ${ROW_LEFT} ${firstBaseline} Td\n${rowOperators} ET Q`,
+    `q BT ${ROW_HEIGHT} TL ${ROW_LEFT} ${startBaseline} Td\n${rowOperators} ET Q`,
   );
 }

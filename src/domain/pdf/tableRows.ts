@@ -11,8 +11,8 @@ import { PRINT_COLORS } from './pageStyle';
 import type { DataTableContent, TableColumn } from './reportContent';
 
 const FONT_SIZE = 9;
-/** Added to each space, so that a few bytes separate the columns. Compression time grows per byte. */
-const WORD_SPACING = 27;
+/** Added to each space, so that one byte separates the columns. Compression time grows per byte. */
+const WORD_SPACING = 55;
 const MARKER_GAP = 5;
 const MISSING_VALUE_TEXT = '–';
 const MISSING_VALUE_ESCAPE = '\\226';
@@ -23,8 +23,8 @@ const TABLE_COLUMNS = {
   date: { sample: '0000-00-00', align: 'left' },
   time: { sample: '00:00:00', align: 'left' },
   offset: { sample: '+00:00', align: 'left' },
-  temperature: { sample: '  0.00', align: 'right' },
-  humidity: { sample: '   00.0', align: 'right' },
+  temperature: { sample: '0.00', align: 'right' },
+  humidity: { sample: '00.0', align: 'right' },
 } as const;
 
 /** Stroking the glyphs makes them bold without changing their widths. */
@@ -73,9 +73,7 @@ export function createRowsEncoder(table: DataTableContent, font: PDFFont): RowsE
 
   function encodeValue(name: TableColumn, column: QuantityColumn, value: number): string {
     const field = (name === 'temperature' ? formatTemperatureField : formatHumidityField)(value);
-    const indent = TABLE_COLUMNS[name].sample.replace(/\S/g, '');
-    const padding = encodePadding(name, indent + (field || MISSING_VALUE_TEXT));
-    const cell = indent + padding + (field || MISSING_VALUE_ESCAPE);
+    const cell = encodePadding(name, field || MISSING_VALUE_TEXT) + (field || MISSING_VALUE_ESCAPE);
     const limit = findExceededLimit({ ...column, values: Int16Array.of(value) }, 0);
     if (limit === null) {
       return cell;
@@ -107,12 +105,13 @@ export function createRowsEncoder(table: DataTableContent, font: PDFFont): RowsE
     const offsetSec = getOffsetSec(timeSec);
     const localTimeSec = timeSec + offsetSec;
     const dayStartSec = Math.floor(localTimeSec / SECONDS_PER_DAY) * SECONDS_PER_DAY;
-    return (
-      `[(${number}${encodeNumberPadding(number.length)} ${encodeDate(dayStartSec)} ` +
+    const text =
+      `${number}${encodeNumberPadding(number.length)} ${encodeDate(dayStartSec)} ` +
       `${encodeTime(localTimeSec - dayStartSec)} ${encodeOffset(offsetSec)} ` +
       `${encodeTemperature(temperatures.values[seq] ?? MISSING_VALUE)} ` +
-      `${encodeHumidity(humidities.values[seq] ?? MISSING_VALUE)})]TJ T*`
-    );
+      `${encodeHumidity(humidities.values[seq] ?? MISSING_VALUE)}`;
+    // Both forms move to the next line and show the text. Only the longer one takes adjustments.
+    return text.includes(')') ? `T*[(${text})]TJ` : `(${text})'`;
   }
 
   return (startSeq, endSeq) => {
