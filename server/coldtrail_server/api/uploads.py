@@ -6,6 +6,7 @@ from uuid import UUID
 from fastapi import File, Query
 from fastapi.concurrency import run_in_threadpool
 from fastapi.responses import FileResponse
+from starlette.formparsers import MultiPartParser
 
 from coldtrail_server.api.dependencies import Context, CurrentUser, create_authenticated_router
 from coldtrail_server.api.errors import describe_errors
@@ -18,6 +19,10 @@ from coldtrail_server.storage import TemporaryFile
 MAX_UPLOAD_BYTES = 100 * 1024 * 1024
 MEDIA_TYPE_BY_KIND = {FileKind.CSV: "text/csv", FileKind.PDF: "application/pdf"}
 BINARY_CONTENT = {"schema": {"type": "string", "format": "binary"}}
+
+# A 60,000-reading CSV stays in memory until it is stored, so it is written to disk only once.
+# A larger file is spooled to TMPDIR.
+MultiPartParser.spool_max_size = 4608 * 1024
 
 router = create_authenticated_router("uploads")
 
