@@ -1,7 +1,6 @@
 import { getRemoteFileContent, type RemoteShipment } from '@/dev/fixtures/historyData';
 import type { RemoteFile } from '@/src/features/upload-history/services/historyTypes';
 
-
 import type { FakeHttp } from './FakeHttp';
 import { FakeWebSocket } from './FakeWebSocket';
 

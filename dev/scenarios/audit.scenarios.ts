@@ -1,4 +1,3 @@
-
 import type { FakeServices } from '@/dev/fakes/createFakeServices';
 import { addEvents, addShiftEvents, tamperWithEvents } from '@/dev/fixtures/auditTrail';
 import { addSignedInUser } from '@/dev/fixtures/signedInUser';

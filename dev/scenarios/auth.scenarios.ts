@@ -1,4 +1,3 @@
-
 import { handleLogins, OPERATOR } from '@/dev/fixtures/loginHandler';
 import { addSignedInUser } from '@/dev/fixtures/signedInUser';
 import { signOut } from '@/src/features/auth/services/signOut';

@@ -15,7 +15,6 @@ import {
 } from '@/src/features/exports/services/exportFileRows';
 import type { SessionRow } from '@/src/services/db/schema/sessions';
 
-
 import type { Scenario, ScenarioStep } from './scenario';
 
 const LONG_SHIPMENT_ID = 'MSKU70213458HAMBURG20270111PALLET0000042';

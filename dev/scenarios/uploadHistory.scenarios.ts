@@ -1,4 +1,3 @@
-
 import type { FakeServices } from '@/dev/fakes/createFakeServices';
 import { FakeHistoryServer } from '@/dev/fakes/FakeHistoryServer';
 import {
