@@ -111,7 +111,7 @@ export function createRowsEncoder(table: DataTableContent, font: PDFFont): RowsE
       `${encodeTemperature(temperatures.values[seq] ?? MISSING_VALUE)} ` +
       `${encodeHumidity(humidities.values[seq] ?? MISSING_VALUE)}`;
     // Both forms move to the next line and show the text. Only the longer one takes adjustments.
-    return text.includes(')') ? `T*[(${text})]TJ` : `(${text})'`;
+    return text.includes(')') ? ` T*[(${text})]TJ` : `(${text})'`;
   }
 
   return (startSeq, endSeq) => {
