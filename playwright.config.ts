@@ -19,6 +19,7 @@ export default defineConfig({
   outputDir: 'output/playwright',
   globalSetup: './e2e/support/loadScenarios.ts',
   fullyParallel: true,
+  workers: '75%',
   forbidOnly: process.env.CI !== undefined,
   timeout: 180_000,
   expect: { timeout: 30_000 },
