@@ -18,6 +18,7 @@ export default defineConfig({
   testMatch: '**/*.spec.ts',
   outputDir: 'output/playwright',
   globalSetup: './e2e/support/loadScenarios.ts',
+  globalTeardown: './e2e/support/deleteBrowserTestData.ts',
   fullyParallel: true,
   workers: '75%',
   forbidOnly: process.env.CI !== undefined,
@@ -38,7 +39,6 @@ export default defineConfig({
     env: DEV_ENVIRONMENT,
     url: baseURL,
     timeout: 300_000,
-    reuseExistingServer: process.env.CI === undefined,
     gracefulShutdown: { signal: 'SIGINT', timeout: 10_000 },
   },
 });

@@ -4,7 +4,6 @@ import { TEST_LOGINS } from '@/dev/testLogins';
 
 import { fillField, findByName, pressControl, test } from './support/browser';
 import {
-  createShipmentId,
   downloadCsvLines,
   openDrawerScreen,
   pressLoggerControl,
@@ -27,7 +26,7 @@ test('the real server refuses a wrong password', async ({ page }) => {
 });
 
 test('an operator gets and uploads a CSV of 56,001 lines', async ({ page }) => {
-  const logger = { shipmentId: createShipmentId(), mac: 'BC:57:29:1C:D6:A6' };
+  const logger = { shipmentId: 'SHP-20418', mac: 'BC:57:29:1C:D6:A6' };
   await page.goto('/');
   await signIn(page, TEST_LOGINS.operator);
   await registerByTyping(page, logger);
@@ -46,7 +45,7 @@ test('a trip that a second phone extracts offline reaches the supervisor', async
   page,
   browser,
 }) => {
-  const logger = { shipmentId: createShipmentId(), mac: 'BC:57:29:1C:D2:0F' };
+  const logger = { shipmentId: 'SHP-20377', mac: 'BC:57:29:1C:D2:0F' };
 
   await test.step('the origin registers the logger', async () => {
     await page.goto('/');

@@ -1,4 +1,3 @@
-import { randomInt } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 
 import { expect } from '@playwright/test';
@@ -8,11 +7,6 @@ import { fillField, findByName, pressControl } from './browser';
 /** The preview saves its phone at this pace, so a restart must wait for it. */
 const SAVE_DELAY_MS = 600;
 const EXTRACTION_TIMEOUT_MS = 150_000;
-
-/** The server's database outlives a run, so each test has its own shipment. */
-export function createShipmentId() {
-  return `SHP-${randomInt(1e6, 1e7)}`;
-}
 
 export async function signIn(page, { email, password }) {
   await fillField(page, 'E-mail', email);

@@ -26,7 +26,7 @@ export function toHttpError(status: number, body: unknown): AppError {
   });
 }
 
-/** Whether the server gave no verdict on the request, so that sending it again may succeed. */
+/** Whether the server neither accepted nor refused the request, so that sending it again may succeed. */
 export function isServerUnavailable(error: unknown): error is AppError {
   return error instanceof AppError && UNAVAILABLE_CODES.includes(error.code);
 }

@@ -124,7 +124,7 @@ function commitSignIn(services: PlatformServices, { user, token }: Authenticatio
   });
 }
 
-/** Signs in against the server or, if that gives no verdict, against the offline verifier. */
+/** Signs in against the server or, if that is unavailable, against the offline verifier. */
 export async function signIn(
   services: PlatformServices,
   { email, password }: Credentials,
