@@ -1,3 +1,5 @@
+import { LIGHT_COLORS } from '../lightColors';
+
 /** A4. All lengths are in points, and y grows downwards from the top edge. */
 export const PAGE_WIDTH = 595;
 export const PAGE_HEIGHT = 842;
@@ -9,21 +11,10 @@ export const CONTENT_TOP = 74;
 export const FOOTER_BASELINE = 808;
 
 export const PRINT_COLORS = {
-  paper: '#FFFFFF',
-  stripe: '#F2F4F6',
-  ink: '#101820',
-  textMuted: '#55606C',
-  hairline: '#E1E6EB',
-  outline: '#7C8794',
-  temperature: '#1B66A8',
-  humidity: '#0B726D',
-  success: '#1B7040',
-  successTint: '#E2F2E8',
-  warning: '#855600',
-  warningTint: '#FBF0D9',
-  alarm: '#B3261E',
-  alarmTint: '#FBE6E4',
-} as const;
+  ...LIGHT_COLORS,
+  paper: LIGHT_COLORS.surface,
+  stripe: LIGHT_COLORS.canvas,
+};
 
 export interface TextStyle {
   size: number;

@@ -1,23 +1,4 @@
-const LIGHT_COLORS = {
-  canvas: '#F2F4F6',
-  surface: '#FFFFFF',
-  inset: '#EDF0F3',
-  ink: '#101820',
-  onInk: '#FFFFFF',
-  textMuted: '#55606C',
-  hairline: '#E1E6EB',
-  outline: '#7C8794',
-  temperature: '#1B66A8',
-  temperatureTint: '#E3EEF8',
-  humidity: '#0B726D',
-  success: '#1B7040',
-  successTint: '#E2F2E8',
-  warning: '#855600',
-  warningTint: '#FBF0D9',
-  alarm: '#B3261E',
-  alarmTint: '#FBE6E4',
-  scrim: '#10182080',
-};
+import { LIGHT_COLORS } from '@/src/domain/lightColors';
 
 export type ColorName = keyof typeof LIGHT_COLORS;
 export type Colors = Record<ColorName, string>;
