@@ -47,6 +47,6 @@ export function createTripReadings(
 }
 
 /** Returns repeatable noise between -1 and 1. */
-function getNoise(seed: number): number {
+export function getNoise(seed: number): number {
   return (Math.sin(seed * 12.9898) * 43_758.5453) % 1;
 }
