@@ -3,7 +3,7 @@
 import asyncio
 import hashlib
 import os
-from collections.abc import AsyncIterator
+from collections.abc import AsyncIterator, Iterator
 from contextlib import asynccontextmanager
 from dataclasses import dataclass
 from datetime import datetime
@@ -93,16 +93,17 @@ async def _write_file(source: BinaryIO, path: Path) -> TemporaryFile:
     size_bytes = 0
     header = b""
 
-    def read_and_hash_chunk() -> bytes:
-        chunk = source.read(CHUNK_SIZE_BYTES)
-        digest.update(chunk)
-        return chunk
+    def read_and_hash_chunks() -> Iterator[bytes]:
+        nonlocal size_bytes, header
+        while chunk := source.read(CHUNK_SIZE_BYTES):
+            digest.update(chunk)
+            size_bytes += len(chunk)
+            header = header or chunk[:HEADER_SIZE_BYTES]
+            yield chunk
 
     async with aiofiles.open(path, "xb") as file:
-        while chunk := await asyncio.to_thread(read_and_hash_chunk):
-            header = header or chunk[:HEADER_SIZE_BYTES]
-            size_bytes += len(chunk)
-            await file.write(chunk)
+        # One worker thread consumes the whole generator, which saves two thread switches per chunk.
+        await file.writelines(read_and_hash_chunks())
         await file.flush()
         await asyncio.to_thread(os.fsync, file.fileno())
     return TemporaryFile(path, size_bytes, digest.hexdigest(), header)
