@@ -134,15 +134,21 @@ async function replaceWithEarlierBuild({ services, getFiles }) {
   return getFiles()[1];
 }
 
-test('a PDF that is rebuilt after its record was sent is named in that record', async () => {
+test('the server has the hash of a rebuilt PDF before the PDF arrives', async () => {
   const phone = await setUpExtraction();
   const { services, sessionId, getFiles } = phone;
   const earlierPdf = await replaceWithEarlierBuild(phone);
   services.files.deleteFile(earlierPdf.localPath);
+  updateExportFile(services, getFiles()[0].id, { uploadState: 'Uploaded' });
+  let sessionAtUpload;
+  interceptFirstUpload(services, async (request) => {
+    sessionAtUpload = await fetchSession(services, sessionId);
+    return fetch(request);
+  });
 
   await runSync(services);
 
-  expect((await fetchSession(services, sessionId)).record).toMatchObject({
+  expect(sessionAtUpload.record).toMatchObject({
     pdfSha256: getFiles()[1].sha256,
     previousPdfSha256s: [earlierPdf.sha256],
   });
@@ -158,8 +164,6 @@ test('a rebuilt PDF replaces an earlier build that the server has lost', async (
     `UPDATE uploads SET verification = 'damaged' WHERE sha256 = '${earlierPdf.sha256}'`,
   );
 
-  // The first run rebuilds the PDF, and the server takes it once the record names it.
-  await runSync(phone.services);
   await runSync(phone.services);
 
   await expectFilesOnServer(phone);

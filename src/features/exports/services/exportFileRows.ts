@@ -42,6 +42,11 @@ export function getSessionCsv(services: PlatformServices, sessionId: string): Ex
   return file;
 }
 
+/** True for a PDF whose bytes changed when it was rebuilt. */
+export function hasEarlierBuild(file: ExportFileRow): boolean {
+  return file.previousSha256s.length > 0;
+}
+
 /** The CSV comes before the PDF. */
 export function listSessionFiles(services: PlatformServices, sessionId: string): ExportFileRow[] {
   return services.database

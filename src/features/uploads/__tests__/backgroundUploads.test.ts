@@ -5,8 +5,8 @@ import { listUploadEvents, setUpQueue } from './setUpQueue';
 import { startSyncTriggers } from '../services/syncTriggers';
 import { runSync } from '../services/syncWorker';
 
-async function setUpOfflinePhone(platform) {
-  const queue = await setUpQueue();
+async function setUpOfflinePhone(platform, fileOverrides) {
+  const queue = await setUpQueue(fileOverrides);
   queue.services.device.platform = platform;
   queue.services.network.setConnected(false);
   await runSync(queue.services);
@@ -26,6 +26,15 @@ test('iOS hands a waiting file to a background session once', async () => {
   await runSync(services);
 
   expect(services.fileTransfer.backgroundUploads.size).toBe(1);
+});
+
+test('a rebuilt PDF is left to the worker', async () => {
+  const { services } = await setUpOfflinePhone('ios', {
+    kind: 'PDF',
+    previousSha256s: ['earlier'],
+  });
+
+  expect(services.fileTransfer.backgroundUploads.size).toBe(0);
 });
 
 test('Android uses no background session', async () => {

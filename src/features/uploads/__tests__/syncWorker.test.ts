@@ -13,6 +13,7 @@ import { addSignedInUser, FIXTURE_TOKEN } from '@/dev/fixtures/signedInUser';
 import { MS_PER_DAY, MS_PER_HOUR } from '@/src/domain/units';
 import { isSignInRequired } from '@/src/features/auth/services/currentUser';
 import { getExportFile, listSessionFiles } from '@/src/features/exports/services/exportFileRows';
+import { getSession, markSessionSynced } from '@/src/features/sessions/services/sessionRows';
 
 import { listUploadEvents, setUpQueue } from './setUpQueue';
 import { cancelSync, runSync } from '../services/syncWorker';
@@ -229,12 +230,28 @@ describe('a 401', () => {
   });
 });
 
+test('a rebuilt file is not sent while its session record cannot be', async () => {
+  const { services, server, getFile } = await setUpQueue({ previousSha256s: ['earlier'] });
+
+  await runSync(services);
+
+  expect(server.uploads).toHaveLength(0);
+  expect(getFile()).toMatchObject({ uploadState: 'Pending', attempts: 1 });
+});
+
 describe('a 409', () => {
+  async function setUpRebuiltFile() {
+    const queue = await setUpQueue({ previousSha256s: ['earlier'] });
+    const { id, revision } = getSession(queue.services, queue.file.sessionId);
+    markSessionSynced(queue.services, id, revision);
+    return queue;
+  }
+
   const respondWithConflict = (storedSha256) => () =>
     Response.json({ code: 'conflict', detail: 'Other content.', storedSha256 }, { status: 409 });
 
   test('with the hash of an earlier build counts as Uploaded', async () => {
-    const { services, server, file, getFile } = await setUpQueue({ previousSha256s: ['earlier'] });
+    const { services, server, file, getFile } = await setUpRebuiltFile();
     server.handleUpload = respondWithConflict('earlier');
 
     await runSync(services);
@@ -246,7 +263,7 @@ describe('a 409', () => {
   });
 
   test('with an unknown hash is a failed attempt', async () => {
-    const { services, server, getFile } = await setUpQueue({ previousSha256s: ['earlier'] });
+    const { services, server, getFile } = await setUpRebuiltFile();
     server.handleUpload = respondWithConflict('unknown');
 
     await runSync(services);

@@ -1,4 +1,5 @@
 import { ensureFileIntact } from '@/src/features/exports/services/ensureFileIntact';
+import { hasEarlierBuild } from '@/src/features/exports/services/exportFileRows';
 import type { PlatformServices } from '@/src/services/platform/platformServices';
 import { defineRuntimeState } from '@/src/services/runtimeState';
 
@@ -21,6 +22,10 @@ async function startBackgroundUpload(
   const controller = new AbortController();
   getControllers(services).set(fileId, controller);
   const file = await ensureFileIntact(services, fileId);
+  if (hasEarlierBuild(file)) {
+    // Its updated session record must arrive first, and only the worker sends records.
+    return;
+  }
 
   // Not awaited, because it settles only once there is a network.
   sendFile(services, file, token, { sessionType: 'background', signal: controller.signal })

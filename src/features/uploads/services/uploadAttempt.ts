@@ -3,13 +3,18 @@ import { createStore } from 'zustand/vanilla';
 import { AppError, toAppError } from '@/src/domain/errors';
 import { markTokenExpired } from '@/src/features/auth/services/token';
 import { ensureFileIntact } from '@/src/features/exports/services/ensureFileIntact';
-import { getExportFile, updateUploadState } from '@/src/features/exports/services/exportFileRows';
+import {
+  getExportFile,
+  hasEarlierBuild,
+  updateUploadState,
+} from '@/src/features/exports/services/exportFileRows';
 import type { ExportFileRow } from '@/src/services/db/schema/exportFiles';
 import type { PlatformServices } from '@/src/services/platform/platformServices';
 import { defineRuntimeState } from '@/src/services/runtimeState';
 
 import { cancelBackgroundUpload } from './backgroundUploads';
 import { startInactivityTimeout } from './inactivityTimeout';
+import { sendSessions } from './recordSyncRows';
 import { reportUnexpectedError } from './reportUnexpectedError';
 import { sendFile } from './uploadRequest';
 import { markAttemptFailed, markAttemptInterrupted, markUploaded } from './uploadTransitions';
@@ -71,6 +76,10 @@ export async function attemptUpload(
   updateUploadState(services, file.id, { uploadState: 'Uploading' });
   try {
     const intactFile = await ensureFileIntact(services, file.id);
+    if (hasEarlierBuild(intactFile)) {
+      // The server alerts supervisors if its copy of the session record lacks the file's hash.
+      await sendSessions(services, signal);
+    }
     markUploaded(services, file.id, await sendFileWithTimeout(services, intactFile, token, signal));
     cancelBackgroundUpload(services, file.id);
   } catch (thrown) {
