@@ -4,6 +4,7 @@ import asyncio
 import hashlib
 import os
 from collections.abc import AsyncIterator, Iterator
+from concurrent.futures import ThreadPoolExecutor
 from contextlib import asynccontextmanager
 from dataclasses import dataclass
 from datetime import datetime
@@ -18,6 +19,10 @@ from coldtrail_server.errors import StorageError
 
 CHUNK_SIZE_BYTES = 1024 * 1024
 HEADER_SIZE_BYTES = 16
+FSYNC_THREAD_COUNT = 4
+
+# aiofiles uses the default executor, where waiting fsyncs would delay other files' write and close.
+fsync_executor = ThreadPoolExecutor(FSYNC_THREAD_COUNT, thread_name_prefix="fsync")
 
 
 @dataclass(frozen=True)
@@ -105,7 +110,7 @@ async def _write_file(source: BinaryIO, path: Path) -> TemporaryFile:
         # One worker thread consumes the whole generator, which saves two thread switches per chunk.
         await file.writelines(read_and_hash_chunks())
         await file.flush()
-        await asyncio.to_thread(os.fsync, file.fileno())
+        await asyncio.get_running_loop().run_in_executor(fsync_executor, os.fsync, file.fileno())
     return TemporaryFile(path, size_bytes, digest.hexdigest(), header)
 
 
