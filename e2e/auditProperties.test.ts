@@ -19,18 +19,12 @@ import { expectEventsForChanges, readPhoneState } from './support/auditInvariant
 import { FieldPhone } from './support/FieldPhone';
 import { createKillableRun } from './support/killableRun';
 import { expectSameEvents, verifyServerChains } from './support/serverData';
-import { startTestServer } from './support/testServer';
+import { setUpTestServer } from './support/testServer';
 
 const SEED = Number(process.env.PROPERTY_SEED ?? 20_270_111);
 const RUN_COUNT = Number(process.env.PROPERTY_RUN_COUNT ?? 8);
 
-let server;
-
-beforeAll(async () => {
-  server = await startTestServer();
-}, 120_000);
-
-afterAll(() => server.stop());
+const server = setUpTestServer();
 
 function findRow(phone, logger) {
   return findActiveLogger(phone.services, logger.options.mac);

@@ -4,16 +4,14 @@ import { TEST_LOGINS } from '@/dev/testLogins';
 
 import { createNativePhone } from './support/nativePhone';
 import { NODE_NETWORK } from './support/nodeNetwork';
-import { startTestServer } from './support/testServer';
+import { setUpTestServer } from './support/testServer';
 
-let server;
-let phone;
-
-beforeAll(async () => {
+beforeAll(() => {
   Object.assign(globalThis, NODE_NETWORK);
-  server = await startTestServer();
 });
-afterAll(() => server.stop());
+
+const server = setUpTestServer();
+let phone;
 
 beforeEach(() => {
   phone = createNativePhone(server.baseUrl);

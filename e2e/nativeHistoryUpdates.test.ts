@@ -10,21 +10,20 @@ import { runSync } from '@/src/features/uploads/services/syncWorker';
 import { systemClock } from '@/src/services/platform/clock';
 
 import { NODE_NETWORK } from './support/nodeNetwork';
-import { startTestServer } from './support/testServer';
+import { setUpTestServer } from './support/testServer';
 
 const WAIT_OPTIONS = { timeout: 20_000 };
 
-let server;
+beforeAll(() => {
+  Object.assign(globalThis, NODE_NETWORK);
+});
+
+const server = setUpTestServer();
 let supervisor;
 
-beforeAll(async () => {
-  Object.assign(globalThis, NODE_NETWORK);
-  server = await startTestServer();
-});
-afterAll(async () => {
+afterAll(() => {
   // Cancels the cache's expiry timers, which would keep Jest alive.
   getHistoryQueryClient(supervisor).clear();
-  await server.stop();
 });
 
 async function createPhone(baseUrl, login) {

@@ -16,18 +16,12 @@ import { countUnsent } from '@/src/features/uploads/services/uploadQueue';
 
 import { FieldPhone } from './support/FieldPhone';
 import { expectSameEvents, queryServer, verifyServerChains } from './support/serverData';
-import { startTestServer } from './support/testServer';
+import { setUpTestServer } from './support/testServer';
 
 const NOTHING_UNSENT = { fileCount: 0, failedFileCount: 0, recordCount: 0, refusedRecordCount: 0 };
 
-let server;
+const server = setUpTestServer();
 let phone;
-
-beforeAll(async () => {
-  server = await startTestServer();
-}, 120_000);
-
-afterAll(() => server.stop());
 
 beforeEach(async () => {
   phone = await FieldPhone.signIn(server);

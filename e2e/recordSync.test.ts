@@ -12,16 +12,10 @@ import { getCommitCountStore } from '@/src/services/db/transactions';
 
 import { FieldPhone } from './support/FieldPhone';
 import { expectSameEvents, listServerEvents, verifyServerChains } from './support/serverData';
-import { startTestServer } from './support/testServer';
+import { setUpTestServer } from './support/testServer';
 
-let server;
+const server = setUpTestServer();
 let phone;
-
-beforeAll(async () => {
-  server = await startTestServer();
-}, 120_000);
-
-afterAll(() => server.stop());
 
 beforeEach(async () => {
   phone = await FieldPhone.signIn(server);

@@ -14,18 +14,13 @@ import { countUnsent } from '@/src/features/uploads/services/uploadQueue';
 
 import { FieldPhone } from './support/FieldPhone';
 import { expectSameEvents } from './support/serverData';
-import { startTestServer } from './support/testServer';
+import { setUpTestServer } from './support/testServer';
 
 const NOTHING_UNSENT = { fileCount: 0, failedFileCount: 0, recordCount: 0, refusedRecordCount: 0 };
 
-let server;
+const server = setUpTestServer();
 let phone;
 let logger;
-
-beforeAll(async () => {
-  server = await startTestServer();
-});
-afterAll(() => server.stop());
 
 beforeEach(async () => {
   phone = await FieldPhone.signIn(server);

@@ -19,16 +19,10 @@ import {
   queryServer,
   verifyServerChains,
 } from './support/serverData';
-import { startTestServer } from './support/testServer';
+import { setUpTestServer } from './support/testServer';
 
-let server;
+const server = setUpTestServer();
 let phone;
-
-beforeAll(async () => {
-  server = await startTestServer();
-}, 120_000);
-
-afterAll(() => server.stop());
 
 beforeEach(async () => {
   phone = await FieldPhone.signIn(server);

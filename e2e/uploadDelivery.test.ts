@@ -16,14 +16,9 @@ import { startSyncTriggers } from '@/src/features/uploads/services/syncTriggers'
 import { runSync } from '@/src/features/uploads/services/syncWorker';
 
 import { runSql } from './support/serverData';
-import { startTestServer } from './support/testServer';
+import { setUpTestServer } from './support/testServer';
 
-let server;
-
-beforeAll(async () => {
-  server = await startTestServer();
-});
-afterAll(() => server.stop());
+const server = setUpTestServer();
 
 async function createPhone(login) {
   const services = await createNodeServices(new OffsetClock());
@@ -53,6 +48,17 @@ function interceptFirstUpload({ http }, handleUpload) {
 function countStoredFiles() {
   const entries = readdirSync(server.storageDirectory, { recursive: true, withFileTypes: true });
   return entries.filter((entry) => entry.isFile()).length;
+}
+
+/** Leaves the PDF as another version of the app would have built it. Returns its row. */
+async function replacePdf({ services, getFiles }, text) {
+  const [, { id, localPath }] = getFiles();
+  await services.files.writeBytes(localPath, new TextEncoder().encode(text));
+  updateExportFile(services, id, {
+    sizeBytes: services.files.getSizeBytes(localPath),
+    sha256: await services.files.computeSha256(localPath),
+  });
+  return getFiles()[1];
 }
 
 async function retryAfterBackoff(services) {
@@ -109,10 +115,8 @@ test('a rebuilt PDF counts as Uploaded if the server holds the earlier build', a
   const { services, getFiles } = await setUpExtraction();
   await runSync(services);
   const [, pdf] = getFiles();
-  await services.files.writeBytes(pdf.localPath, new TextEncoder().encode('%PDF-1.7 rebuilt'));
+  await replacePdf({ services, getFiles }, '%PDF-1.7 rebuilt');
   updateExportFile(services, pdf.id, {
-    sizeBytes: services.files.getSizeBytes(pdf.localPath),
-    sha256: await services.files.computeSha256(pdf.localPath),
     previousSha256s: [pdf.sha256],
     uploadState: 'Pending',
     remoteUrl: null,
@@ -123,21 +127,10 @@ test('a rebuilt PDF counts as Uploaded if the server holds the earlier build', a
   expect(getFiles()[1]).toMatchObject({ uploadState: 'Uploaded', remoteUrl: pdf.remoteUrl });
 });
 
-/** Leaves the PDF as an earlier version of the app would have built it. Returns its row. */
-async function replaceWithEarlierBuild({ services, getFiles }) {
-  const [, { id, localPath }] = getFiles();
-  await services.files.writeBytes(localPath, new TextEncoder().encode('%PDF-1.7 earlier'));
-  updateExportFile(services, id, {
-    sizeBytes: services.files.getSizeBytes(localPath),
-    sha256: await services.files.computeSha256(localPath),
-  });
-  return getFiles()[1];
-}
-
 test('the server has the hash of a rebuilt PDF before the PDF arrives', async () => {
   const phone = await setUpExtraction();
   const { services, sessionId, getFiles } = phone;
-  const earlierPdf = await replaceWithEarlierBuild(phone);
+  const earlierPdf = await replacePdf(phone, '%PDF-1.7 earlier');
   services.files.deleteFile(earlierPdf.localPath);
   updateExportFile(services, getFiles()[0].id, { uploadState: 'Uploaded' });
   let sessionAtUpload;
@@ -156,7 +149,7 @@ test('the server has the hash of a rebuilt PDF before the PDF arrives', async ()
 
 test('a rebuilt PDF replaces an earlier build that the server has lost', async () => {
   const phone = await setUpExtraction();
-  const earlierPdf = await replaceWithEarlierBuild(phone);
+  const earlierPdf = await replacePdf(phone, '%PDF-1.7 earlier');
   await runSync(phone.services);
   phone.services.files.deleteFile(earlierPdf.localPath);
   runSql(

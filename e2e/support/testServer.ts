@@ -13,6 +13,7 @@ import {
 } from '@/dev/tools/serverEnvironment';
 
 const START_TIMEOUT_MS = 60_000;
+const SETUP_TIMEOUT_MS = 120_000;
 
 async function findFreePort() {
   const listener = createServer().listen(0, '127.0.0.1');
@@ -52,7 +53,7 @@ async function startProcess(python, env, appName, port) {
 }
 
 /** Starts the real API on a new database that holds the test logins. */
-export async function startTestServer() {
+async function startTestServer() {
   const python = findServerPython();
   const databaseName = `coldtrail_test_${randomUUID().replaceAll('-', '')}`;
   const env = createServerEnvironment(getDatabaseUrl(databaseName));
@@ -78,6 +79,16 @@ export async function startTestServer() {
       deleteServerData(python, env);
     },
   };
+}
+
+/** Runs one server for the calling test file. The result is filled in before the first test. */
+export function setUpTestServer() {
+  const server = {};
+  beforeAll(async () => {
+    Object.assign(server, await startTestServer());
+  }, SETUP_TIMEOUT_MS);
+  afterAll(() => server.stop());
+  return server;
 }
 
 export async function startFaultServer() {
